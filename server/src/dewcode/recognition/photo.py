@@ -1,0 +1,74 @@
+"""Validation and decoding of uploaded photos.
+
+The API process imports this module, so it depends on neither ONNX Runtime nor OpenCV.
+"""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from io import BytesIO
+
+from PIL import Image, ImageOps
+
+MAX_PHOTO_BYTES = 10 * 1024 * 1024
+MAX_PIXEL_COUNT = 25_000_000
+PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
+# The app uploads 2,000 px; other clients' photos are reduced to bound the worker's memory.
+MAX_DECODED_SIDE = 3000
+
+
+class InvalidPhotoError(ValueError):
+    """The bytes are not a complete photo in one of PHOTO_FORMATS."""
+
+
+class PhotoTooLargeError(ValueError):
+    """The photo exceeds MAX_PHOTO_BYTES or MAX_PIXEL_COUNT."""
+
+
+def validate_photo(photo_bytes: bytes) -> None:
+    """Raise PhotoTooLargeError or InvalidPhotoError unless `decode_photo` would succeed."""
+    with _open_photo(photo_bytes) as image:
+        # Only decoding finds a truncated file. A JPEG decodes fastest at its smallest scale.
+        image.draft(None, (1, 1))
+        image.load()
+
+
+def decode_photo(photo_bytes: bytes) -> Image.Image:
+    """Return the photo as an upright RGB image with no side over MAX_DECODED_SIDE."""
+    with _open_photo(photo_bytes) as image:
+        ImageOps.exif_transpose(image, in_place=True)
+        rgb_image = _convert_to_rgb(image)
+    rgb_image.thumbnail((MAX_DECODED_SIDE, MAX_DECODED_SIDE))
+    return rgb_image
+
+
+@contextmanager
+def _open_photo(photo_bytes: bytes) -> Iterator[Image.Image]:
+    if len(photo_bytes) > MAX_PHOTO_BYTES:
+        raise PhotoTooLargeError(
+            f"photo has {len(photo_bytes)} bytes; MAX_PHOTO_BYTES is {MAX_PHOTO_BYTES}"
+        )
+    try:
+        with Image.open(BytesIO(photo_bytes), formats=PHOTO_FORMATS) as image:
+            pixel_count = image.width * image.height
+            if pixel_count > MAX_PIXEL_COUNT:
+                raise PhotoTooLargeError(
+                    f"photo has {pixel_count} pixels; MAX_PIXEL_COUNT is {MAX_PIXEL_COUNT}"
+                )
+            yield image
+    except Image.DecompressionBombError as error:
+        raise PhotoTooLargeError(f"photo exceeds MAX_PIXEL_COUNT, {MAX_PIXEL_COUNT}") from error
+    except (OSError, SyntaxError) as error:
+        raise InvalidPhotoError("photo is not a complete JPEG, PNG or WebP file") from error
+
+
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # Pillow's conversion clips 16-bit values instead of scaling them.
+        return image.point(lambda value: value / 256).convert("RGB")
+    if image.has_transparency_data:
+        rgba_image = image.convert("RGBA")
+        # Both black and white text stay legible on grey.
+        background = Image.new("RGB", image.size, "grey")
+        background.paste(rgba_image, mask=rgba_image)
+        return background
+    return image.convert("RGB")
