@@ -1,0 +1,21 @@
+"""Reads and validates the curated tables."""
+
+import tomllib
+from pathlib import Path
+from typing import TypeVar
+
+from pydantic import TypeAdapter, ValidationError
+
+from dewcode.catalogue.errors import CatalogueDataError
+
+Table = TypeVar("Table")
+NameTable = dict[str, list[str]]
+
+
+def read_curated_table(path: Path, schema: type[Table]) -> Table:
+    try:
+        return TypeAdapter(schema).validate_python(tomllib.loads(path.read_text("utf-8")))
+    except ValidationError as error:
+        raise CatalogueDataError.from_validation_error(path, error) from error
+    except (OSError, ValueError) as error:
+        raise CatalogueDataError(f"{path.name}: cannot be read: {error}") from error
