@@ -1,0 +1,51 @@
+"""Stage 2 of an analysis: text to ingredient entries."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import replace
+
+from dewcode.matching.closest_name import find_closest_ingredient_id
+from dewcode.matching.entries import IngredientNames, LabelEntry
+from dewcode.matching.merging import merge_readings
+from dewcode.matching.name_index import NameIndex
+from dewcode.matching.names import list_ingredient_names, list_keyword_names
+from dewcode.matching.reading import ReadEntry, read_entries
+
+
+class IngredientMatcher:
+    """Returns entries in label order, each ingredient once, or none if nothing matches."""
+
+    def __init__(self, ingredients: Iterable[IngredientNames]) -> None:
+        names = [name for ingredient in ingredients for name in list_ingredient_names(ingredient)]
+        self._name_index = NameIndex([*list_keyword_names(), *names])
+
+    def match_transcripts(self, transcripts: Sequence[str]) -> list[LabelEntry]:
+        """Match the recognition passes of one or more photos of one product."""
+        readings = [read_entries(text, self._name_index, is_typed=False) for text in transcripts]
+        return self._finish_entries(merge_readings(readings))
+
+    def match_typed_text(self, text: str) -> list[LabelEntry]:
+        """Match a typed or pasted list, which needs no heading however short it is."""
+        return self._finish_entries(read_entries(text, self._name_index, is_typed=True))
+
+    def _finish_entries(self, reading: list[ReadEntry]) -> list[LabelEntry]:
+        if not any(read_entry.ingredient_id for read_entry in reading):
+            return []
+        return _remove_repeats([self._add_closest_ingredient(entry) for entry in reading])
+
+    def _add_closest_ingredient(self, read_entry: ReadEntry) -> LabelEntry:
+        if read_entry.ingredient_id:
+            return read_entry.entry
+        closest_id = find_closest_ingredient_id(read_entry.key, self._name_index)
+        return replace(read_entry.entry, closest_ingredient_id=closest_id)
+
+
+def _remove_repeats(entries: list[LabelEntry]) -> list[LabelEntry]:
+    """Keep the first entry of each ingredient, preferring a declared one to a may-contain one."""
+    kept_entries: dict[str | None, LabelEntry] = {}
+    for entry in sorted(entries, key=lambda entry: entry.may_contain):
+        kept_entries.setdefault(entry.ingredient_id, entry)
+    return [
+        entry
+        for entry in entries
+        if entry.ingredient_id is None or kept_entries[entry.ingredient_id] is entry
+    ]

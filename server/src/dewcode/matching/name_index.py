@@ -1,0 +1,81 @@
+"""Exact and approximate lookup of names by key."""
+
+from bisect import bisect_right
+from collections.abc import Iterable, Iterator
+
+import numpy as np
+from rapidfuzz import fuzz
+from rapidfuzz.distance import Prefix
+
+from dewcode.matching.names import Name
+from dewcode.matching.trigram_index import TrigramIndex
+
+MIN_SHARED_TRIGRAM_RATIO = 0.55
+# Added to a name's ratio per unit of log frequency, so that frequent names survive more damage.
+FREQUENCY_RATIO_BONUS = 0.05
+
+
+class NameIndex:
+    def __init__(self, names: Iterable[Name]) -> None:
+        self._names_by_key: dict[str, Name] = {}
+        self._homographs: dict[str, list[Name]] = {}
+        for name in sorted(names, key=lambda name: (name.is_alias, -name.frequency)):
+            first_name = self._names_by_key.setdefault(name.key, name)
+            if first_name is not name:
+                self._homographs.setdefault(name.key, [first_name]).append(name)
+        self._keys = sorted(self._names_by_key)
+        self._reversed_keys = sorted(key[::-1] for key in self._keys)
+        self._max_key_length = max(map(len, self._keys))
+        self._trigrams = TrigramIndex(self._keys)
+        frequencies = np.array([self._names_by_key[key].frequency for key in self._keys])
+        self._ratio_bonuses = FREQUENCY_RATIO_BONUS * np.log1p(frequencies)
+        min_ratios = MIN_SHARED_TRIGRAM_RATIO - self._ratio_bonuses
+        self._min_shared_counts = np.ceil(min_ratios * self._trigrams.trigram_counts).astype(int)
+
+    def get_name(self, key: str) -> Name | None:
+        return self._names_by_key.get(key)
+
+    def resolve_homograph(self, name: Name, printed_text: str) -> Name:
+        """Choose among the names with one key, such as PEG/PPG-1/25 and PEG/PPG-12/5."""
+        return max(
+            self._homographs.get(name.key, [name]),
+            key=lambda homograph: fuzz.ratio(homograph.text.casefold(), printed_text.casefold()),
+        )
+
+    def find_names_at(self, key: str, start: int) -> Iterator[Name]:
+        """Yield the names that occur in `key` at index `start`, longest first."""
+        prefix = key[start : start + self._max_key_length]
+        while prefix and (index := bisect_right(self._keys, prefix)):
+            preceding_key = self._keys[index - 1]
+            if prefix.startswith(preceding_key):
+                yield self._names_by_key[preceding_key]
+                prefix = preceding_key[:-1]
+            else:
+                prefix = prefix[: Prefix.similarity(prefix, preceding_key)]
+
+    def find_similar_names(self, key: str, limit: int) -> list[Name]:
+        """Return the `limit` names most likely to occur, misspelled, somewhere in `key`."""
+        shared_counts = self._trigrams.count_shared_trigrams(key)
+        indexes = np.flatnonzero(shared_counts >= self._min_shared_counts)
+        ratios = shared_counts[indexes] / self._trigrams.trigram_counts[indexes]
+        order = np.argsort(-(ratios + self._ratio_bonuses[indexes]), kind="stable")
+        return [self._names_by_key[self._keys[index]] for index in indexes[order[:limit]]]
+
+    def starts_longer_name(self, key: str) -> bool:
+        return _has_extension(self._keys, key)
+
+    def ends_longer_name(self, key: str) -> bool:
+        return _has_extension(self._reversed_keys, key[::-1])
+
+    def find_containing_names(self, key: str, limit: int) -> list[Name]:
+        """Return the `limit` names most likely to contain `key`, which may be a fragment."""
+        shared_counts = self._trigrams.count_shared_trigrams(key)
+        indexes = np.flatnonzero(shared_counts > shared_counts.max() // 2)
+        scores = shared_counts[indexes] / len(key) + self._ratio_bonuses[indexes]
+        order = np.argsort(-scores, kind="stable")
+        return [self._names_by_key[self._keys[index]] for index in indexes[order[:limit]]]
+
+
+def _has_extension(sorted_keys: list[str], key: str) -> bool:
+    index = bisect_right(sorted_keys, key)
+    return index < len(sorted_keys) and sorted_keys[index].startswith(key)

@@ -1,0 +1,72 @@
+"""Reads the entries of one transcript."""
+
+import re
+from dataclasses import dataclass
+from itertools import pairwise
+
+from dewcode.matching.entries import LabelEntry
+from dewcode.matching.grouping import group_segments
+from dewcode.matching.label_text import LabelText, parse_label_text
+from dewcode.matching.list_location import locate_list
+from dewcode.matching.name_index import NameIndex
+from dewcode.matching.normalization import UNREADABLE_CHARACTER, build_key, measure_key
+from dewcode.matching.prose import mark_prose
+from dewcode.matching.segmentation import segment_label
+from dewcode.matching.segments import Segment
+
+# Unknown text longer than one name can be counts as one entry for each average name in it.
+MAX_ENTRY_LENGTH = 60
+AVERAGE_ENTRY_LENGTH = 18
+# Between the printed length of a Korean name and that of a Latin one.
+AVERAGE_UNREADABLE_ENTRY_LENGTH = 10
+UNREADABLE_RUN = re.compile(f"{UNREADABLE_CHARACTER}+")
+# Text without this, such as "12 M" or a batch code, cannot be a name.
+NAME_EVIDENCE = re.compile(rf"[^\W\d_]{{3}}|[\u3040-\ud7af{UNREADABLE_CHARACTER}]{{2}}")
+
+
+@dataclass(frozen=True, slots=True)
+class ReadEntry:
+    """An entry with the evidence that merging compares."""
+
+    entry: LabelEntry
+    key: str
+    edit_cost: float = 0
+
+    @property
+    def ingredient_id(self) -> str | None:
+        return self.entry.ingredient_id
+
+
+def read_entries(text: str, name_index: NameIndex, *, is_typed: bool) -> list[ReadEntry]:
+    label = parse_label_text(text)
+    if not label.key:
+        return []
+    segments = mark_prose(label, segment_label(label, name_index))
+    segments = group_segments(label, segments, name_index)
+    return [
+        ReadEntry(
+            LabelEntry(raw_text, segment.ingredient_id, may_contain),
+            build_key(raw_text),
+            segment.edit_cost,
+        )
+        for segment, may_contain in locate_list(label, segments, is_typed=is_typed)
+        for raw_text in _list_raw_texts(label, segment)
+    ]
+
+
+def _list_raw_texts(label: LabelText, segment: Segment) -> list[str]:
+    """Return one text for each entry that `segment` stands for."""
+    text = label.get_printed_text(segment.start, segment.end)
+    if segment.ingredient_id:
+        return [text]
+    if not NAME_EVIDENCE.search(text):
+        return []
+    entry_count = min(_estimate_entry_count(label.key[segment.start : segment.end]), len(text))
+    cuts = [len(text) * index // entry_count for index in range(entry_count + 1)]
+    return [UNREADABLE_RUN.sub("…", text[start:end].strip()) for start, end in pairwise(cuts)]
+
+
+def _estimate_entry_count(key: str) -> int:
+    length = measure_key(key)
+    readable_count = length // AVERAGE_ENTRY_LENGTH if length > MAX_ENTRY_LENGTH else 1
+    return max(readable_count, key.count(UNREADABLE_CHARACTER) // AVERAGE_UNREADABLE_ENTRY_LENGTH)

@@ -1,0 +1,95 @@
+"""Chooses the non-overlapping candidates that explain a label best."""
+
+import math
+from collections import defaultdict
+
+from dewcode.matching.candidates import Candidate, find_candidates
+from dewcode.matching.keywords import Role
+from dewcode.matching.label_text import Boundary, LabelText
+from dewcode.matching.name_index import NameIndex
+from dewcode.matching.normalization import MAY_CONTAIN_SIGN, measure_key
+from dewcode.matching.segments import Segment
+
+# A candidate gains one point for each character that it explains. Penalties are in that unit.
+EDIT_PENALTY = 2.5
+MAX_RARITY_PENALTY = 2.5
+FREQUENCY_WEIGHT = 0.3
+# Above MAX_RARITY_PENALTY, so that two separated names are never joined into a third.
+INNER_SEPARATOR_PENALTY = 2.75
+EDGE_PENALTIES = {
+    Boundary.INDIVISIBLE: math.inf,
+    Boundary.NONE: 3.0,
+    Boundary.HYPHEN: 1.5,
+    Boundary.SPACE: 1.0,
+    Boundary.SLASH: 1.0,
+    Boundary.BRACKET: 0.5,
+    Boundary.LINE: 1.0,
+}
+# The gain per character of a note inside a name, which must outweigh a name inside the note.
+SKIPPED_NOTE_GAIN = 0.8
+# An exact name of whole words is a match however short it is.
+MIN_WHOLE_WORD_SCORE = 0.1
+
+
+def segment_label(label: LabelText, name_index: NameIndex) -> list[Segment]:
+    """Return segments that cover the whole key: names, and the unknown text between them."""
+    segments: list[Segment] = []
+    position = 0
+    for start, end, name, edit_cost in _choose_candidates(label, name_index):
+        segments += _split_unknown_text(label, position, start)
+        name = name_index.resolve_homograph(name, label.get_printed_text(start, end))
+        segments.append(Segment(start, end, name.role, name, edit_cost))
+        position = end
+    return segments + _split_unknown_text(label, position, len(label.key))
+
+
+def _choose_candidates(label: LabelText, name_index: NameIndex) -> list[Candidate]:
+    candidates_by_end = defaultdict(list)
+    for candidate in find_candidates(label, name_index):
+        candidates_by_end[candidate.end].append(candidate)
+
+    best_scores = [0.0]
+    last_candidates: dict[int, Candidate] = {}
+    for end in range(1, len(label.key) + 1):
+        best_scores.append(best_scores[-1])
+        for candidate in candidates_by_end.get(end, ()):
+            score = best_scores[candidate.start] + _score_candidate(label, candidate)
+            if score > best_scores[end]:
+                best_scores[end] = score
+                last_candidates[end] = candidate
+
+    chosen_candidates = []
+    position = len(label.key)
+    while position > 0:
+        if position in last_candidates:
+            chosen_candidates.append(last_candidates[position])
+            position = last_candidates[position].start
+        else:
+            position -= 1
+    return chosen_candidates[::-1]
+
+
+def _score_candidate(label: LabelText, candidate: Candidate) -> float:
+    start, end, name, edit_cost = candidate
+    edges = (label.boundaries[start], label.boundaries[end])
+    is_whole_words = min(edges) > Boundary.NONE or name.key == MAY_CONTAIN_SIGN
+    separator_count = sum(
+        boundary >= Boundary.SEPARATOR for boundary in label.boundaries[start + 1 : end]
+    )
+    own_separator_count = name.text.count(",") + name.text.count(".")
+    skipped_length = min(sum(label.is_in_note[start:end]), max(end - start - len(name.key), 0))
+    score = (
+        measure_key(name.key)
+        + SKIPPED_NOTE_GAIN * skipped_length
+        - EDIT_PENALTY * edit_cost
+        - max(MAX_RARITY_PENALTY - FREQUENCY_WEIGHT * math.log1p(name.frequency), 0)
+        - INNER_SEPARATOR_PENALTY * max(separator_count - own_separator_count, 0)
+        - sum(EDGE_PENALTIES.get(edge, 0) for edge in edges)
+    )
+    if is_whole_words and not edit_cost and not separator_count:
+        return max(score, MIN_WHOLE_WORD_SCORE)
+    return score
+
+
+def _split_unknown_text(label: LabelText, start: int, end: int) -> list[Segment]:
+    return [Segment(*span, Role.UNKNOWN) for span in label.split_span(start, end, Boundary.SLASH)]

@@ -1,0 +1,40 @@
+"""A span of a label's key and what it was read as."""
+
+from typing import NamedTuple
+
+from dewcode.matching.keywords import Role
+from dewcode.matching.label_text import Boundary, LabelText
+from dewcode.matching.names import Name
+
+
+class Segment(NamedTuple):
+    start: int
+    end: int
+    role: Role
+    name: Name | None = None
+    edit_cost: float = 0
+
+    @property
+    def length(self) -> int:
+        return self.end - self.start
+
+    @property
+    def ingredient_id(self) -> str | None:
+        return self.name.ingredient_id if self.name else None
+
+
+def split_segments(
+    label: LabelText, segments: list[Segment], min_boundary: Boundary
+) -> list[list[Segment]]:
+    """Split `segments` wherever a boundary of at least `min_boundary` separates two of them."""
+    groups: list[list[Segment]] = []
+    for segment in segments:
+        if not groups or get_boundary_between(label, groups[-1][-1], segment) >= min_boundary:
+            groups.append([])
+        groups[-1].append(segment)
+    return groups
+
+
+def get_boundary_between(label: LabelText, left: Segment, right: Segment) -> Boundary:
+    """Return the stronger of the facing edges, which differ if a note between them was removed."""
+    return max(label.boundaries[left.end], label.boundaries[right.start])

@@ -1,0 +1,40 @@
+"""Counts, for every key at once, the three-character sequences that it shares with a text."""
+
+from collections.abc import Sequence
+
+import numpy as np
+from numpy.typing import NDArray
+
+TRIGRAM_LENGTH = 3
+# NumPy sorts 16-bit integers in linear time. A collision only adds a key to verify.
+BUCKET_BITS = 16
+HASH_MULTIPLIER = np.uint32(2_654_435_761)
+
+
+class TrigramIndex:
+    def __init__(self, keys: Sequence[str]) -> None:
+        lengths = np.array([len(key) for key in keys], dtype=np.int32)
+        key_indexes = np.repeat(np.arange(len(keys), dtype=np.int32), lengths)
+        is_within_key = key_indexes[:-2] == key_indexes[2:]
+        buckets = _hash_trigrams("".join(keys))[is_within_key]
+        bucket_sizes = np.bincount(buckets, minlength=1 << BUCKET_BITS)
+        self._postings = key_indexes[:-2][is_within_key][np.argsort(buckets, kind="stable")]
+        self._bucket_starts = np.concatenate(([0], np.cumsum(bucket_sizes)))
+        self.trigram_counts = np.maximum(lengths - TRIGRAM_LENGTH + 1, 1)
+
+    def count_shared_trigrams(self, text: str) -> NDArray[np.intp]:
+        """Return, for each key, how many of its trigrams occur in `text`."""
+        postings = [
+            self._postings[self._bucket_starts[bucket] : self._bucket_starts[bucket + 1]]
+            for bucket in set(_hash_trigrams(text).tolist())
+        ]
+        key_indexes = np.concatenate([self._postings[:0], *postings])
+        return np.bincount(key_indexes, minlength=len(self.trigram_counts))
+
+
+def _hash_trigrams(text: str) -> NDArray[np.uint16]:
+    code_points = np.frombuffer(text.encode("utf-32-le"), dtype=np.uint32)
+    hashes = code_points[:-2] * HASH_MULTIPLIER
+    hashes = (hashes + code_points[1:-1]) * HASH_MULTIPLIER
+    hashes = (hashes + code_points[2:]) * HASH_MULTIPLIER
+    return (hashes >> (32 - BUCKET_BITS)).astype(np.uint16)
