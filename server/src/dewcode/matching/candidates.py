@@ -15,6 +15,7 @@ from dewcode.matching.names import Name
 from dewcode.matching.spelling import (
     MIN_CORRECTABLE_LENGTH,
     SIMILAR_PAIR_COST,
+    PrintedSpan,
     calculate_edit_cost,
     calculate_max_edit_cost,
 )
@@ -46,6 +47,14 @@ class KeyView:
     def get_boundary(self, position: int) -> Boundary:
         is_end = position == len(self.key)
         return Boundary.BLOCK if is_end else self.label.boundaries[self.indexes[position]]
+
+    def get_span(self, start: int, end: int) -> PrintedSpan:
+        cuts = [cut for cut in range(start + 1, end) if self.get_boundary(cut) > Boundary.NONE]
+        return PrintedSpan(
+            key=self.key[start:end],
+            word_keys=[self.key[left:right] for left, right in pairwise([start, *cuts, end])],
+            is_digit=[self.label.is_digit(index) for index in self.indexes[start:end]],
+        )
 
     def create_candidate(self, start: int, end: int, name: Name, edit_cost: float) -> Candidate:
         return Candidate(self.indexes[start], self.indexes[end - 1] + 1, name, edit_cost)
@@ -123,8 +132,7 @@ def _find_misspelled(
                 or Levenshtein.distance(name.key, span_key) > max_edit_count
             ):
                 continue
-            is_digit = [view.label.is_digit(index) for index in view.indexes[start:end]]
-            edit_cost = calculate_edit_cost(name, span_key, is_digit)
+            edit_cost = calculate_edit_cost(name, view.get_span(start, end), name_index)
             if edit_cost <= max_cost:
                 yield view.create_candidate(start, end, name, edit_cost)
 

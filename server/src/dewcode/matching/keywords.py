@@ -16,6 +16,9 @@ class Role(Enum):
     CONJUNCTION = auto()
 
 
+HEADING_ROLES = (Role.HEADING, Role.MAY_CONTAIN)
+
+
 def _split_phrases(text: str) -> tuple[str, ...]:
     return tuple(phrase.strip() for phrase in text.split(","))
 
@@ -41,23 +44,29 @@ KEYWORDS = {
         other information, questions, storage, made in, manufactured by, manufactured for,
         distributed by, dist. by, imported by, best before, net wt, mode d'emploi,
         conseils d'utilisation, fabriqué en, fabriqué par, Anwendung, hergestellt, modo de uso,
-        modo de empleo, hecho en, fabricado, precauciones, modo d'uso, avvertenze,
+        modo de empleo, hecho en, fabricado, precauciones, modo d'uso, avvertenze, key ingredients,
         使用方法, 注意事项, 保质期, 保存方法, 净含量, 生产商, 用途, 使用上の注意, ご注意, 発売元,
         製造販売元, 内容量, 사용방법, 사용법, 주의사항, 제조업자"""
     ),
     Role.NEGATION_PREFIX: _split_phrases(
-        """free from, free of, without, no, no added, does not contain, contains no, sans, ohne,
-        frei von, sin, libre de, senza, sem, zonder, bez, 不含, 无添加, 不添加"""
+        """∅, free from, free of, without, no, no added, does not contain, contains no, sans,
+        ohne, frei von, sin, libre de, senza, sem, zonder, bez, 不含, 无添加, 不添加"""
     ),
     Role.NEGATION_SUFFIX: _split_phrases("free, frei, vrij, フリー, 不使用, 무첨가"),
     Role.QUALIFIER: _split_phrases(
         """organic, certified organic, bio, natural, pure, purified, deionized, distilled,
         filtered, virgin, extra virgin, cold pressed, unrefined, refined, raw, wildcrafted,
         fair trade, vegetable, vegan, non-GMO, nano, non-nano, micronized, USP, solution,
-        anhydrous, monohydrate, dihydrate, heptahydrate, active, inactive, purpose, sunscreen"""
+        anhydrous, monohydrate, dihydrate, heptahydrate, active, inactive, purpose, sunscreen,
+        acne treatment, skin protectant, antiperspirant, antidandruff"""
     ),
     Role.CONJUNCTION: _split_phrases("and, or, et, und"),
 }
+
+# In a name with one of these words, slashes join the raw materials of one ingredient.
+COMPOUND_WORDS = _split_phrases(
+    "polymer, ferment, esters, 폴리머, 발효, 聚合物, 共聚物, 发酵, ポリマー"
+)
 
 # Frequent words of directions and marketing copy that no ingredient name uses.
 PROSE_WORDS = frozenset(

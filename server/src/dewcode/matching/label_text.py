@@ -1,6 +1,7 @@
 """A transcript as a key, with the punctuation between its characters kept as boundaries."""
 
 import re
+from bisect import bisect_left
 from dataclasses import dataclass
 from enum import IntEnum
 from itertools import pairwise
@@ -8,6 +9,7 @@ from itertools import pairwise
 from dewcode.matching.normalization import (
     MAY_CONTAIN_SIGN,
     UNREADABLE_CHARACTER,
+    ZERO_PERCENT_SIGN,
     build_key,
     build_key_offsets,
 )
@@ -34,15 +36,17 @@ CLOSING_BRACKETS = ")]}）］】〕"
 OPENING = f"[{re.escape(OPENING_BRACKETS)}]"
 CLOSING = f"[{re.escape(CLOSING_BRACKETS)}]"
 NOT_BRACKET = f"[^{re.escape(OPENING_BRACKETS + CLOSING_BRACKETS)}]"
+BRACKET = re.compile(f"{OPENING}|{CLOSING}")
 MAX_NOTE_LENGTH = 60
 
 # The first pattern found in the punctuation between two characters decides their boundary.
 BOUNDARY_PATTERNS = (
+    (re.compile("[,，、]"), Boundary.SEPARATOR),
     (re.compile(r"\n[^\S\n]*\n"), Boundary.BLOCK),
-    (re.compile(r"[.。!?](?!,)"), Boundary.SENTENCE),
-    (re.compile(rf"[{SEPARATORS}]|\s[-–—+]\s"), Boundary.SEPARATOR),
+    (re.compile(r"[.。!?]|\s\*"), Boundary.SENTENCE),
+    (re.compile(rf"[{SEPARATORS}]|\s[-–—+&]\s"), Boundary.SEPARATOR),
     (re.compile(r"[/\\／]"), Boundary.SLASH),
-    (re.compile(f"{OPENING}|{CLOSING}"), Boundary.BRACKET),
+    (BRACKET, Boundary.BRACKET),
     (re.compile(r"[-‐‑\xad'’]"), Boundary.HYPHEN),
     (re.compile(r"\n"), Boundary.LINE),
 )
@@ -51,6 +55,9 @@ QUANTITY = re.compile(
     r"(?: ?w/[wv])?",
     re.IGNORECASE,
 )
+ZERO_PERCENT = re.compile(r"(?<![\d.,])0 ?%")
+# The comma of "1,2-Hexanediol" and the second slash of "PEG/PPG-18/18".
+NUMBER_JOINER = re.compile(r"(?<=\b\d),(?=\d[-,])|(?<=\d)/(?=\d\d?\b)")
 PLUS_MINUS = re.compile(r"\+ ?/ ?[-–−]|\+-")
 LINE_ENDING = re.compile(r"\r\n?|[\v\f\x85\u2028\u2029]")
 SEPARATOR = re.compile(f"[{SEPARATORS.replace(':', '')}]")
@@ -82,6 +89,20 @@ class LabelText:
     def is_digit(self, index: int) -> bool:
         return self.printed_text[self.offsets[index]].isdecimal()
 
+    def starts_line(self, index: int) -> bool:
+        """Return whether a line break with no comma precedes `key[index]`."""
+        punctuation = self.printed_text[self.offsets[index - 1] + 1 : self.offsets[index]]
+        return "\n" in punctuation and not SEPARATOR.search(punctuation)
+
+    def find_bracket_end(self, start: int) -> int:
+        """Return the index at which the bracket around `start` closes, or else the key's end."""
+        depth = 0
+        for match in BRACKET.finditer(self.printed_text, self.offsets[start]):
+            depth += 1 if match[0] in OPENING_BRACKETS else -1
+            if depth < 0:
+                return bisect_left(self.offsets, match.start())
+        return len(self.key)
+
     def split_span(self, start: int, end: int, min_boundary: Boundary) -> list[tuple[int, int]]:
         cuts = [index for index in range(start + 1, end) if self.boundaries[index] >= min_boundary]
         return list(pairwise([start, *cuts, end])) if start < end else []
@@ -105,6 +126,8 @@ def _standardize_punctuation(text: str) -> str:
     """Every replacement keeps its length, so that offsets also apply to the printed text."""
     text = LINE_ENDING.sub(lambda match: "\n".rjust(len(match[0])), text)
     text = PLUS_MINUS.sub(lambda match: f",{MAY_CONTAIN_SIGN}".ljust(len(match[0])), text)
+    text = ZERO_PERCENT.sub(lambda match: ZERO_PERCENT_SIGN.ljust(len(match[0])), text)
+    text = NUMBER_JOINER.sub("-", text)
     text = _separate_single_entry_lines(text)
     return QUANTITY.sub(lambda match: "," * len(match[0]), text)
 
@@ -124,6 +147,9 @@ def _classify_boundary(text: str, left_offset: int, right_offset: int) -> Bounda
     punctuation = text[left_offset + 1 : right_offset]
     if not punctuation:
         return _classify_adjacent_characters(left, right)
+    # Unless a full stop ends the list, unreadable lines next to it may be more of it.
+    if UNREADABLE_CHARACTER in (left, right) and "." not in punctuation:
+        punctuation = punctuation.replace("\n\n", "\n")
     for pattern, boundary in BOUNDARY_PATTERNS:
         if pattern.search(punctuation):
             return boundary

@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
 from dewcode.matching.closest_name import find_closest_ingredient_id
+from dewcode.matching.colorants import list_bare_number_names
 from dewcode.matching.entries import IngredientNames, LabelEntry
 from dewcode.matching.merging import merge_readings
 from dewcode.matching.name_index import NameIndex
@@ -16,7 +17,9 @@ class IngredientMatcher:
 
     def __init__(self, ingredients: Iterable[IngredientNames]) -> None:
         names = [name for ingredient in ingredients for name in list_ingredient_names(ingredient)]
-        self._name_index = NameIndex([*list_keyword_names(), *names])
+        self._name_index = NameIndex(
+            [*list_keyword_names(), *names, *list_bare_number_names(names)]
+        )
 
     def match_transcripts(self, transcripts: Sequence[str]) -> list[LabelEntry]:
         """Match the recognition passes of one or more photos of one product."""

@@ -1,5 +1,6 @@
 """Exact and approximate lookup of names by key."""
 
+import re
 from bisect import bisect_right
 from collections.abc import Iterable, Iterator
 
@@ -7,9 +8,12 @@ import numpy as np
 from rapidfuzz import fuzz
 from rapidfuzz.distance import Prefix
 
+from dewcode.matching.affix_index import AffixIndex
 from dewcode.matching.names import Name
+from dewcode.matching.normalization import build_key
 from dewcode.matching.trigram_index import TrigramIndex
 
+WORD = re.compile(r"[A-Za-z]{3,}")
 MIN_SHARED_TRIGRAM_RATIO = 0.55
 # Added to a name's ratio per unit of log frequency, so that frequent names survive more damage.
 FREQUENCY_RATIO_BONUS = 0.05
@@ -24,7 +28,16 @@ class NameIndex:
             if first_name is not name:
                 self._homographs.setdefault(name.key, [first_name]).append(name)
         self._keys = sorted(self._names_by_key)
-        self._reversed_keys = sorted(key[::-1] for key in self._keys)
+        # Counting aliases too would count an ingredient once for each of its spellings.
+        inci_frequencies = {
+            key: 0 if name.is_alias else name.frequency for key, name in self._names_by_key.items()
+        }
+        self.prefixes = AffixIndex(inci_frequencies, is_reversed=False)
+        self.suffixes = AffixIndex(inci_frequencies, is_reversed=True)
+        inci_text = " ".join(
+            name.text for name in self._names_by_key.values() if name.text.isascii()
+        )
+        self.word_keys = frozenset(map(build_key, set(WORD.findall(inci_text))))
         self._max_key_length = max(map(len, self._keys))
         self._trigrams = TrigramIndex(self._keys)
         frequencies = np.array([self._names_by_key[key].frequency for key in self._keys])
@@ -61,12 +74,6 @@ class NameIndex:
         order = np.argsort(-(ratios + self._ratio_bonuses[indexes]), kind="stable")
         return [self._names_by_key[self._keys[index]] for index in indexes[order[:limit]]]
 
-    def starts_longer_name(self, key: str) -> bool:
-        return _has_extension(self._keys, key)
-
-    def ends_longer_name(self, key: str) -> bool:
-        return _has_extension(self._reversed_keys, key[::-1])
-
     def find_containing_names(self, key: str, limit: int) -> list[Name]:
         """Return the `limit` names most likely to contain `key`, which may be a fragment."""
         shared_counts = self._trigrams.count_shared_trigrams(key)
@@ -74,8 +81,3 @@ class NameIndex:
         scores = shared_counts[indexes] / len(key) + self._ratio_bonuses[indexes]
         order = np.argsort(-scores, kind="stable")
         return [self._names_by_key[self._keys[index]] for index in indexes[order[:limit]]]
-
-
-def _has_extension(sorted_keys: list[str], key: str) -> bool:
-    index = bisect_right(sorted_keys, key)
-    return index < len(sorted_keys) and sorted_keys[index].startswith(key)

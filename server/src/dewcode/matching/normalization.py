@@ -1,6 +1,7 @@
 """Folds label text and catalogue names to keys, so that equal names have equal keys."""
 
 import re
+import sys
 import unicodedata
 from functools import lru_cache
 
@@ -8,6 +9,10 @@ from opencc import OpenCC
 
 UNREADABLE_CHARACTER = "\ufffd"
 MAY_CONTAIN_SIGN = "±"
+# Stands for "0%", which negates like "without".
+ZERO_PERCENT_SIGN = "∅"
+# Sorts after every key character.
+LAST_CHARACTER = chr(sys.maxunicode)
 CHARACTER_CACHE_SIZE = 16_384
 
 # In each pair, the first character is replaced by the second.
@@ -40,7 +45,7 @@ TRADITIONAL_TO_SIMPLIFIED = OpenCC("t2s")
 @lru_cache(maxsize=CHARACTER_CACHE_SIZE)
 def fold_character(character: str) -> str:
     """Return the key characters of `character`: none for punctuation, jamo for Hangul."""
-    if character in (UNREADABLE_CHARACTER, MAY_CONTAIN_SIGN):
+    if character in (UNREADABLE_CHARACTER, MAY_CONTAIN_SIGN, ZERO_PERCENT_SIGN):
         return character
     if not character.isalnum():
         return ""

@@ -12,13 +12,12 @@ from rapidfuzz.distance import OSA
 
 from dewcode.matching.entries import IngredientNames
 from dewcode.matching.names import Name, create_ingredient_name, list_ingredient_names
-from dewcode.matching.normalization import build_key
+from dewcode.matching.normalization import LAST_CHARACTER, build_key
 from dewcode.matching.trigram_index import TrigramIndex
 
 MAX_QUERY_LENGTH = 200
 CANDIDATE_COUNT = 150
 WORD = re.compile(r"\w+")
-LAST_CHARACTER = chr(0x10FFFF)
 
 # A name scores by how it matches, plus FREQUENCY_WEIGHT per unit of log frequency.
 EXACT_SCORE = 300

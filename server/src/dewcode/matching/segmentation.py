@@ -25,8 +25,6 @@ EDGE_PENALTIES = {
     Boundary.BRACKET: 0.5,
     Boundary.LINE: 1.0,
 }
-# The gain per character of a note inside a name, which must outweigh a name inside the note.
-SKIPPED_NOTE_GAIN = 0.8
 # An exact name of whole words is a match however short it is.
 MIN_WHOLE_WORD_SCORE = 0.1
 
@@ -77,10 +75,8 @@ def _score_candidate(label: LabelText, candidate: Candidate) -> float:
         boundary >= Boundary.SEPARATOR for boundary in label.boundaries[start + 1 : end]
     )
     own_separator_count = name.text.count(",") + name.text.count(".")
-    skipped_length = min(sum(label.is_in_note[start:end]), max(end - start - len(name.key), 0))
     score = (
         measure_key(name.key)
-        + SKIPPED_NOTE_GAIN * skipped_length
         - EDIT_PENALTY * edit_cost
         - max(MAX_RARITY_PENALTY - FREQUENCY_WEIGHT * math.log1p(name.frequency), 0)
         - INNER_SEPARATOR_PENALTY * max(separator_count - own_separator_count, 0)

@@ -15,12 +15,15 @@ class Segment(NamedTuple):
     edit_cost: float = 0
 
     @property
-    def length(self) -> int:
-        return self.end - self.start
-
-    @property
     def ingredient_id(self) -> str | None:
         return self.name.ingredient_id if self.name else None
+
+    @property
+    def is_inci_name(self) -> bool:
+        return self.name is not None and self.role is Role.INGREDIENT and not self.name.is_alias
+
+    def convert_to(self, role: Role) -> "Segment":
+        return Segment(self.start, self.end, role)
 
 
 def split_segments(

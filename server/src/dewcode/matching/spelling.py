@@ -7,9 +7,10 @@ from collections.abc import Sequence
 from functools import lru_cache
 from typing import NamedTuple
 
-from rapidfuzz.distance import Levenshtein
+from rapidfuzz.distance import OSA, Editop, Levenshtein
 
-from dewcode.matching.keywords import Role
+from dewcode.matching.keywords import HEADING_ROLES
+from dewcode.matching.name_index import NameIndex
 from dewcode.matching.names import Name
 from dewcode.matching.normalization import build_key
 
@@ -21,13 +22,33 @@ SIMILAR_PAIR_COST = 0.6
 
 MIN_CORRECTABLE_LENGTH = 4
 # The edit cost allowed per character: a base, and a bonus per unit of log frequency.
-BASE_EDIT_RATIO = 0.13
-FREQUENCY_EDIT_RATIO = 0.022
+BASE_EDIT_RATIO = 0.09
+FREQUENCY_EDIT_RATIO = 0.028
 HEADING_EDIT_RATIO = 0.25
 # A word with more edits per character is another word: "Leaf" and "Root", "Cetyl" and "Lauryl".
 MAX_WORD_EDIT_RATIO = 0.5
+# The letters of "Vitamin A" and "Ceramide NP" identify like a number.
+SHORT_WORD_MAX_COSTS = {1: 0.0, 2: SIMILAR_PAIR_COST}
+# A stem is a name without the ending that it shares with this many others.
+MIN_GENERIC_SUFFIX_COUNT = 50
+MIN_GENERIC_SUFFIX_LENGTH = 5
+# Edits may be this many times as dense in the stem as in the whole name.
+STEM_TOLERANCE = 1.3
+# With a stem this long, one edit may replace a valid word: "Caprylic/Capric Triglycerides".
+MIN_SLIP_STEM_LENGTH = 8
+# Names that differ only by these are different substances: "Stearate" and "Distearate".
+CHEMICAL_PREFIX = re.compile(
+    "|".join(map(build_key, ("mono", "di", "tri", "tetra", "poly", "iso")))
+)
 WORD = re.compile(r"\d+|[^\W\d]+")
 WORD_CACHE_SIZE = 4096
+
+
+class PrintedSpan(NamedTuple):
+    key: str
+    word_keys: Sequence[str]
+    # Which characters of `key` were printed as digits.
+    is_digit: Sequence[bool]
 
 
 class Word(NamedTuple):
@@ -39,41 +60,66 @@ class Word(NamedTuple):
 def calculate_max_edit_cost(name: Name) -> float:
     if len(name.key) < MIN_CORRECTABLE_LENGTH:
         return 0
-    if name.role in (Role.HEADING, Role.MAY_CONTAIN):
-        return HEADING_EDIT_RATIO * len(name.key)
-    return (BASE_EDIT_RATIO + FREQUENCY_EDIT_RATIO * math.log1p(name.frequency)) * len(name.key)
+    return _get_edit_ratio(name) * len(name.key)
 
 
-def calculate_edit_cost(name: Name, span_key: str, is_digit: Sequence[bool]) -> float:
-    """Return the cost of reading `span_key` as `name`; infinite if a number or word changes.
-
-    `is_digit` tells which characters of `span_key` were printed as digits.
-    """
-    words = _list_character_words(name.text)
-    word_costs: defaultdict[Word, float] = defaultdict(float)
-    for edit in Levenshtein.editops(name.key, span_key):
-        word = words[min(edit.src_pos, len(words) - 1)]
-        adds_digit = edit.tag != "delete" and is_digit[edit.dest_pos]
-        if edit.tag == "insert":
-            previous_word = words[max(edit.src_pos - 1, 0)]
-            if adds_digit and (word.is_number or previous_word.is_number):
-                return math.inf
-            word_costs[word] += 1
-        elif (
-            edit.tag == "replace"
-            and {name.key[edit.src_pos], span_key[edit.dest_pos]} in SIMILAR_PAIRS
-        ):
-            word_costs[word] += SIMILAR_PAIR_COST
-        elif word.is_number:
-            return math.inf
-        else:
-            word_costs[word] += 1
-    if any(
-        cost > max(MAX_WORD_EDIT_RATIO * word.length, SIMILAR_PAIR_COST)
-        for word, cost in word_costs.items()
-    ):
+def calculate_edit_cost(name: Name, span: PrintedSpan, name_index: NameIndex) -> float:
+    """Return the cost of reading `span` as `name`; infinite if it is more likely another name."""
+    if CHEMICAL_PREFIX.sub("", name.key) == CHEMICAL_PREFIX.sub("", span.key):
         return math.inf
-    return sum(word_costs.values())
+    words = _list_character_words(name.text)
+    # "Rose" is all that tells "Rose Extract" from thousands of other extracts.
+    suffix_length = name_index.suffixes.measure_common_affix(name.key, MIN_GENERIC_SUFFIX_COUNT)
+    stem_length = len(name.key) - (
+        suffix_length if suffix_length >= MIN_GENERIC_SUFFIX_LENGTH else 0
+    )
+    word_costs: defaultdict[Word, float] = defaultdict(float)
+    stem_cost = 0.0
+    for edit in Levenshtein.editops(name.key, span.key):
+        cost = _get_operation_cost(edit, name, span)
+        word_costs[words[min(edit.src_pos, len(words) - 1)]] += cost
+        stem_cost += cost if edit.src_pos < stem_length else 0
+    # Two swapped letters are two Levenshtein edits but one mistake.
+    swap_count = Levenshtein.distance(name.key, span.key) - OSA.distance(name.key, span.key)
+    total_cost = max(sum(word_costs.values()) - swap_count, SIMILAR_PAIR_COST)
+
+    changes_stem = stem_cost - swap_count > STEM_TOLERANCE * _get_edit_ratio(name) * stem_length
+    changes_word = any(
+        cost - swap_count > _get_max_word_cost(word) for word, cost in word_costs.items()
+    )
+    changes_valid_word = any(
+        key in name_index.word_keys and key not in name.key for key in span.word_keys
+    )
+    is_minor_slip = total_cost <= 1 and stem_length >= MIN_SLIP_STEM_LENGTH and name.frequency > 0
+    if changes_stem or changes_word or (changes_valid_word and not is_minor_slip):
+        return math.inf
+    return total_cost
+
+
+def _get_edit_ratio(name: Name) -> float:
+    if name.role in HEADING_ROLES:
+        return HEADING_EDIT_RATIO
+    return BASE_EDIT_RATIO + FREQUENCY_EDIT_RATIO * math.log1p(name.frequency)
+
+
+def _get_max_word_cost(word: Word) -> float:
+    if word.is_number:
+        return SIMILAR_PAIR_COST * word.length
+    return SHORT_WORD_MAX_COSTS.get(word.length, MAX_WORD_EDIT_RATIO * word.length)
+
+
+def _get_operation_cost(edit: Editop, name: Name, span: PrintedSpan) -> float:
+    """A number is never corrected, except from a letter that looks like one of its digits."""
+    words = _list_character_words(name.text)
+    if edit.tag == "insert":
+        adjacent_words = words[max(edit.src_pos - 1, 0) : edit.src_pos + 1]
+        extends_number = span.is_digit[edit.dest_pos] and any(
+            word.is_number for word in adjacent_words
+        )
+        return math.inf if extends_number else 1
+    if edit.tag == "replace" and {name.key[edit.src_pos], span.key[edit.dest_pos]} in SIMILAR_PAIRS:
+        return SIMILAR_PAIR_COST
+    return math.inf if words[edit.src_pos].is_number else 1
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)

@@ -1,0 +1,76 @@
+"""Divides a label's entries into runs, each of which is in the ingredient list or not."""
+
+from dataclasses import dataclass, field
+from itertools import pairwise
+from statistics import median_low
+
+from dewcode.matching.keywords import HEADING_ROLES, Role
+from dewcode.matching.label_text import Boundary, LabelText
+from dewcode.matching.segments import Segment, get_boundary_between
+
+ENTRY_ROLES = (Role.INGREDIENT, Role.UNKNOWN)
+
+
+@dataclass(slots=True)
+class Run:
+    """Consecutive entries with no heading, prose or sentence end between them."""
+
+    # The headings and prose between the previous run and this one.
+    preamble: list[Segment]
+    segments: list[Segment] = field(default_factory=list)
+
+    @property
+    def ingredient_count(self) -> int:
+        return len({segment.ingredient_id for segment in self.segments} - {None})
+
+    @property
+    def has_heading(self) -> bool:
+        return bool(self.preamble) and self.preamble[-1].role in HEADING_ROLES
+
+    def follows_role(self, role: Role) -> bool:
+        return any(segment.role is role for segment in self.preamble)
+
+
+def split_runs(label: LabelText, segments: list[Segment]) -> list[Run]:
+    list_boundary = _find_list_boundary(label, segments)
+    runs: list[Run] = []
+    preamble: list[Segment] = []
+    for segment in segments:
+        if segment.role not in ENTRY_ROLES:
+            preamble.append(segment)
+        elif preamble and _translates_heading(label, preamble[-1], segment):
+            preamble.append(segment.convert_to(preamble[-1].role))
+        elif (
+            preamble or not runs or _ends_run(label, runs[-1].segments[-1], segment, list_boundary)
+        ):
+            runs.append(Run(preamble, [segment]))
+            preamble = []
+        else:
+            runs[-1].segments.append(segment)
+    return runs
+
+
+def _find_list_boundary(label: LabelText, segments: list[Segment]) -> Boundary:
+    """Return what usually separates two ingredients: some lists use full stops or blank lines."""
+    boundaries = [
+        get_boundary_between(label, left, right)
+        for left, right in pairwise(segments)
+        if left.role is Role.INGREDIENT and right.role in ENTRY_ROLES
+    ]
+    if len(boundaries) < 2:
+        return Boundary.SEPARATOR
+    return max(median_low(boundaries), Boundary.SEPARATOR)
+
+
+def _translates_heading(label: LabelText, heading: Segment, segment: Segment) -> bool:
+    return (
+        heading.role in HEADING_ROLES
+        and segment.role is Role.UNKNOWN
+        and label.boundaries[segment.start] is Boundary.SLASH
+    )
+
+
+def _ends_run(label: LabelText, left: Segment, right: Segment, list_boundary: Boundary) -> bool:
+    boundary = get_boundary_between(label, left, right)
+    is_misread_comma = boundary is Boundary.SENTENCE and left.role is right.role is Role.INGREDIENT
+    return boundary > list_boundary and not is_misread_comma
