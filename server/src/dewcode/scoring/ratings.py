@@ -44,3 +44,15 @@ def is_sensitizer(ingredient: IngredientRatings) -> bool:
 
 def is_highlighted_red(ingredient: IngredientRatings) -> bool:
     return is_sensitizer(ingredient) or is_comedogenic(ingredient)
+
+
+def has_same_ratings(first: IngredientRatings, second: IngredientRatings) -> bool:
+    return (
+        set(first.family_ids) == set(second.family_ids)
+        and first.risk_level == second.risk_level
+        and first.comedogenic == second.comedogenic
+        and first.sensitizer_reason == second.sensitizer_reason
+        and first.pregnancy_reason == second.pregnancy_reason
+        and first.baby_reason == second.baby_reason
+        and first.sensitive_reason == second.sensitive_reason
+    )

@@ -1,0 +1,7 @@
+"""The server's time, which is always UTC."""
+
+from datetime import UTC, datetime
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
