@@ -54,6 +54,7 @@ class KeyView:
             key=self.key[start:end],
             word_keys=[self.key[left:right] for left, right in pairwise([start, *cuts, end])],
             is_digit=[self.label.is_digit(index) for index in self.indexes[start:end]],
+            is_typed=self.label.is_typed,
         )
 
     def create_candidate(self, start: int, end: int, name: Name, edit_cost: float) -> Candidate:
@@ -120,7 +121,7 @@ def _find_misspelled(
     alignment = fuzz.partial_ratio_alignment(name.key, window_key, score_cutoff=MIN_ALIGNMENT_SCORE)
     if alignment is None:
         return
-    max_cost = calculate_max_edit_cost(name)
+    max_cost = calculate_max_edit_cost(name, is_typed=view.label.is_typed)
     max_edit_count = int(max_cost / SIMILAR_PAIR_COST)
     ends = _list_nearby_cuts(view, offset + alignment.dest_end, math.ceil(max_cost))
     for start in _list_nearby_cuts(view, offset + alignment.dest_start, math.ceil(max_cost)):

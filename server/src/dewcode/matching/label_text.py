@@ -76,6 +76,8 @@ class LabelText:
     offsets: list[int]
     boundaries: list[Boundary]
     is_in_note: list[bool]
+    # Typed text has fewer misspellings and lost separators than a photo's transcript.
+    is_typed: bool
 
     def get_printed_text(self, start: int, end: int) -> str:
         """Return the span as printed, on one line, with the bracket that closes it."""
@@ -108,7 +110,7 @@ class LabelText:
         return list(pairwise([start, *cuts, end])) if start < end else []
 
 
-def parse_label_text(printed_text: str) -> LabelText:
+def parse_label_text(printed_text: str, *, is_typed: bool) -> LabelText:
     text = _standardize_punctuation(printed_text)
     offsets = build_key_offsets(text)
     inner_boundaries = [_classify_boundary(text, *pair) for pair in pairwise(offsets)]
@@ -119,6 +121,7 @@ def parse_label_text(printed_text: str) -> LabelText:
         offsets=offsets,
         boundaries=[Boundary.BLOCK, *inner_boundaries, Boundary.BLOCK],
         is_in_note=[offset in note_offsets for offset in offsets],
+        is_typed=is_typed,
     )
 
 

@@ -13,12 +13,10 @@ MIN_DETACHED_INGREDIENT_COUNT = 2
 MAX_LOOKAHEAD_RUN_COUNT = 10
 
 
-def locate_list(
-    label: LabelText, segments: list[Segment], *, is_typed: bool
-) -> list[tuple[Segment, bool]]:
+def locate_list(label: LabelText, segments: list[Segment]) -> list[tuple[Segment, bool]]:
     """Return the segments of the list, each with whether it is in a may-contain block."""
     runs = split_runs(label, segments)
-    list_indexes = _find_core_indexes(label, runs, is_typed=is_typed)
+    list_indexes = _find_core_indexes(label, runs)
     for index in reversed(range(len(runs) - 1)):
         if index + 1 in list_indexes and _begins_list(label, runs[index], runs[index + 1]):
             list_indexes.add(index)
@@ -40,14 +38,14 @@ def locate_list(
     return list_segments
 
 
-def _find_core_indexes(label: LabelText, runs: list[Run], *, is_typed: bool) -> set[int]:
+def _find_core_indexes(label: LabelText, runs: list[Run]) -> set[int]:
     """Return the indexes of the runs that are a list on their own evidence."""
     core_indexes = {
         index
         for index, run in enumerate(runs)
         if run.ingredient_count >= _get_min_count(label, run)
     }
-    if core_indexes or not is_typed:
+    if core_indexes or not label.is_typed:
         return core_indexes
     return {
         index

@@ -10,6 +10,7 @@ from dewcode.matching.merging import merge_readings
 from dewcode.matching.name_index import NameIndex
 from dewcode.matching.names import list_ingredient_names, list_keyword_names
 from dewcode.matching.reading import ReadEntry, read_entries
+from dewcode.matching.stitching import stitch_transcripts
 
 
 class IngredientMatcher:
@@ -23,7 +24,10 @@ class IngredientMatcher:
 
     def match_transcripts(self, transcripts: Sequence[str]) -> list[LabelEntry]:
         """Match the recognition passes of one or more photos of one product."""
-        readings = [read_entries(text, self._name_index, is_typed=False) for text in transcripts]
+        readings = [
+            read_entries(text, self._name_index, is_typed=False)
+            for text in stitch_transcripts(transcripts)
+        ]
         return self._finish_entries(merge_readings(readings))
 
     def match_typed_text(self, text: str) -> list[LabelEntry]:

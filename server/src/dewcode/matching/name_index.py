@@ -10,7 +10,7 @@ from rapidfuzz.distance import Prefix
 
 from dewcode.matching.affix_index import AffixIndex
 from dewcode.matching.names import Name
-from dewcode.matching.normalization import build_key
+from dewcode.matching.normalization import build_key, measure_key
 from dewcode.matching.trigram_index import TrigramIndex
 
 WORD = re.compile(r"[A-Za-z]{3,}")
@@ -78,6 +78,6 @@ class NameIndex:
         """Return the `limit` names most likely to contain `key`, which may be a fragment."""
         shared_counts = self._trigrams.count_shared_trigrams(key)
         indexes = np.flatnonzero(shared_counts > shared_counts.max() // 2)
-        scores = shared_counts[indexes] / len(key) + self._ratio_bonuses[indexes]
+        scores = shared_counts[indexes] / measure_key(key) + self._ratio_bonuses[indexes]
         order = np.argsort(-scores, kind="stable")
         return [self._names_by_key[self._keys[index]] for index in indexes[order[:limit]]]

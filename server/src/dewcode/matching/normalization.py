@@ -39,6 +39,9 @@ CHARACTER_FOLDS = {
 # The jamo that the long transliteration of "i" adds: 다이 and 디, 아이소 and 이소.
 KOREAN_OPTIONAL_JAMO = re.compile("\u1161\u110b(?=\u1175)")
 
+SYLLABIC_CHARACTER = re.compile("[\u3040-\u9fff]")
+LETTERS_PER_SYLLABIC_CHARACTER = 3
+
 TRADITIONAL_TO_SIMPLIFIED = OpenCC("t2s")
 
 
@@ -71,8 +74,10 @@ def build_key_offsets(text: str) -> list[int]:
     return [offset for index, offset in enumerate(offsets) if index not in removed_indexes]
 
 
+def expand_key(key: str) -> str:
+    """Repeat each kana and ideograph, which tells as much as several Latin letters."""
+    return SYLLABIC_CHARACTER.sub(lambda match: match[0] * LETTERS_PER_SYLLABIC_CHARACTER, key)
+
+
 def measure_key(key: str) -> int:
-    """Return the length of `key` in Latin letters, of which a kana or ideograph is worth three."""
-    if key.isascii():
-        return len(key)
-    return sum(3 if "\u3040" <= character <= "\u9fff" else 1 for character in key)
+    return len(key if key.isascii() else expand_key(key))

@@ -42,23 +42,27 @@ def remove_synonyms(label: LabelText, segments: list[Segment]) -> list[Segment]:
     ingredients = [segment for segment in segments if segment.ingredient_id]
     ingredient_count = len({segment.ingredient_id for segment in ingredients})
     is_list = ingredient_count > MAX_SYNONYM_INGREDIENT_COUNT or (
-        ingredient_count > 1 and slash_count > 1
+        min(ingredient_count, slash_count) > 1
+        and label.boundaries[last_segment.end] > Boundary.SEPARATOR
     )
     if is_list or not ingredients:
         return segments
-    return [
-        segment
-        for segment in ingredients
-        if segment is ingredients[0]
-        or segment.is_inci_name
-        or label.boundaries[segment.start] is not Boundary.SLASH
-    ]
+    first, *others = ingredients
+    return [first, *(other for other in others if not _is_synonym(label, other, first))]
 
 
 def is_compound_name(label: LabelText, segment: Segment) -> bool:
     """Return whether slashes in the name join the raw materials of one ingredient."""
     key = label.key[segment.start : segment.end]
     return any(compound_key in key for compound_key in COMPOUND_KEYS)
+
+
+def _is_synonym(label: LabelText, segment: Segment, first_segment: Segment) -> bool:
+    """An INCI name is another ingredient, unless it shortens the first: "Faex Extract/Faex"."""
+    is_short_form = f"{first_segment.ingredient_id}".startswith(f"{segment.ingredient_id}-")
+    return label.boundaries[segment.start] is Boundary.SLASH and (
+        is_short_form or not segment.is_inci_name
+    )
 
 
 def _is_note(label: LabelText, segment: Segment) -> bool:

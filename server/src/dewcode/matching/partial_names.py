@@ -62,16 +62,19 @@ def _is_name_with_fragment(
     if match.role is Role.QUALIFIER:
         return True
     fragment_key = label.key[fragment.start : fragment.end]
+    is_usually_extended = _calculate_extension_odds(match.name, match_affixes) > 1
     if boundary is Boundary.LINE or UNREADABLE_CHARACTER in fragment_key:
-        # A comma is often lost here, so the more frequent reading wins.
-        return _calculate_extension_odds(match.name, match_affixes) > 1
+        return is_usually_extended
     is_affix = fragment_affixes.measure_extensions(fragment_key).name_count >= MIN_AFFIX_NAME_COUNT
-    if is_affix or boundary is Boundary.SLASH:
-        return is_affix
+    if boundary is Boundary.SLASH:
+        return is_affix and is_usually_extended
     # Within a word, only an exact Latin name is evidence of a lost separator.
-    if boundary is Boundary.NONE and (match.edit_cost or not match.name.key.isascii()):
+    if is_affix or (
+        boundary is Boundary.NONE and (match.edit_cost or not match.name.key.isascii())
+    ):
         return True
-    return match_affixes.measure_extensions(match.name.key).name_count > 0
+    can_extend = match_affixes.measure_extensions(match.name.key).name_count > 0
+    return can_extend if label.is_typed else is_usually_extended
 
 
 def _is_stray_mark(label: LabelText, fragment: Segment, boundary: Boundary) -> bool:

@@ -45,7 +45,7 @@ class ReadEntry:
 
 
 def read_entries(text: str, name_index: NameIndex, *, is_typed: bool) -> list[ReadEntry]:
-    label = parse_label_text(text)
+    label = parse_label_text(text, is_typed=is_typed)
     if not label.key:
         return []
     segments = mark_prose(label, resolve_colorants(segment_label(label, name_index)))
@@ -56,7 +56,7 @@ def read_entries(text: str, name_index: NameIndex, *, is_typed: bool) -> list[Re
             build_key(raw_text),
             segment.edit_cost,
         )
-        for segment, may_contain in locate_list(label, segments, is_typed=is_typed)
+        for segment, may_contain in locate_list(label, segments)
         for raw_text in _list_raw_texts(label, segment)
     ]
 

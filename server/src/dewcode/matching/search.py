@@ -12,7 +12,7 @@ from rapidfuzz.distance import OSA
 
 from dewcode.matching.entries import IngredientNames
 from dewcode.matching.names import Name, create_ingredient_name, list_ingredient_names
-from dewcode.matching.normalization import LAST_CHARACTER, build_key
+from dewcode.matching.normalization import LAST_CHARACTER, build_key, measure_key
 from dewcode.matching.trigram_index import TrigramIndex
 
 MAX_QUERY_LENGTH = 200
@@ -64,7 +64,7 @@ class IngredientSearch:
     def _find_by_trigrams(self, key: str) -> NDArray[np.intp]:
         shared_counts = self._trigrams.count_shared_trigrams(key)
         indexes = np.flatnonzero(shared_counts)
-        shared_percentages = 100 * np.minimum(shared_counts[indexes] / len(key), 1)
+        shared_percentages = 100 * np.minimum(shared_counts[indexes] / measure_key(key), 1)
         return indexes[_find_top_indexes(shared_percentages + self._frequency_scores[indexes])]
 
 

@@ -74,6 +74,7 @@ def _score_candidate(label: LabelText, candidate: Candidate) -> float:
     separator_count = sum(
         boundary >= Boundary.SEPARATOR for boundary in label.boundaries[start + 1 : end]
     )
+    separator_count += "/" not in name.text and Boundary.SLASH in label.boundaries[start + 1 : end]
     own_separator_count = name.text.count(",") + name.text.count(".")
     score = (
         measure_key(name.key)

@@ -22,7 +22,8 @@ SIMILAR_PAIR_COST = 0.6
 
 MIN_CORRECTABLE_LENGTH = 4
 # The edit cost allowed per character: a base, and a bonus per unit of log frequency.
-BASE_EDIT_RATIO = 0.09
+TYPED_EDIT_RATIO = 0.09
+TRANSCRIPT_EDIT_RATIO = 0.15
 FREQUENCY_EDIT_RATIO = 0.028
 HEADING_EDIT_RATIO = 0.25
 # A word with more edits per character is another word: "Leaf" and "Root", "Cetyl" and "Lauryl".
@@ -49,6 +50,7 @@ class PrintedSpan(NamedTuple):
     word_keys: Sequence[str]
     # Which characters of `key` were printed as digits.
     is_digit: Sequence[bool]
+    is_typed: bool
 
 
 class Word(NamedTuple):
@@ -57,10 +59,10 @@ class Word(NamedTuple):
     is_number: bool
 
 
-def calculate_max_edit_cost(name: Name) -> float:
+def calculate_max_edit_cost(name: Name, *, is_typed: bool) -> float:
     if len(name.key) < MIN_CORRECTABLE_LENGTH:
         return 0
-    return _get_edit_ratio(name) * len(name.key)
+    return _get_edit_ratio(name, is_typed=is_typed) * len(name.key)
 
 
 def calculate_edit_cost(name: Name, span: PrintedSpan, name_index: NameIndex) -> float:
@@ -83,7 +85,10 @@ def calculate_edit_cost(name: Name, span: PrintedSpan, name_index: NameIndex) ->
     swap_count = Levenshtein.distance(name.key, span.key) - OSA.distance(name.key, span.key)
     total_cost = max(sum(word_costs.values()) - swap_count, SIMILAR_PAIR_COST)
 
-    changes_stem = stem_cost - swap_count > STEM_TOLERANCE * _get_edit_ratio(name) * stem_length
+    changes_stem = (
+        stem_cost - swap_count
+        > STEM_TOLERANCE * _get_edit_ratio(name, is_typed=span.is_typed) * stem_length
+    )
     changes_word = any(
         cost - swap_count > _get_max_word_cost(word) for word, cost in word_costs.items()
     )
@@ -96,10 +101,11 @@ def calculate_edit_cost(name: Name, span: PrintedSpan, name_index: NameIndex) ->
     return total_cost
 
 
-def _get_edit_ratio(name: Name) -> float:
+def _get_edit_ratio(name: Name, *, is_typed: bool) -> float:
     if name.role in HEADING_ROLES:
         return HEADING_EDIT_RATIO
-    return BASE_EDIT_RATIO + FREQUENCY_EDIT_RATIO * math.log1p(name.frequency)
+    base_ratio = TYPED_EDIT_RATIO if is_typed else TRANSCRIPT_EDIT_RATIO
+    return base_ratio + FREQUENCY_EDIT_RATIO * math.log1p(name.frequency)
 
 
 def _get_max_word_cost(word: Word) -> float:

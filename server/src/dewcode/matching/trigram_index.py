@@ -5,6 +5,8 @@ from collections.abc import Sequence
 import numpy as np
 from numpy.typing import NDArray
 
+from dewcode.matching.normalization import expand_key
+
 TRIGRAM_LENGTH = 3
 # NumPy sorts 16-bit integers in linear time. A collision only adds a key to verify.
 BUCKET_BITS = 16
@@ -13,6 +15,7 @@ HASH_MULTIPLIER = np.uint32(2_654_435_761)
 
 class TrigramIndex:
     def __init__(self, keys: Sequence[str]) -> None:
+        keys = [expand_key(key) for key in keys]
         lengths = np.array([len(key) for key in keys], dtype=np.int32)
         key_indexes = np.repeat(np.arange(len(keys), dtype=np.int32), lengths)
         is_within_key = key_indexes[:-2] == key_indexes[2:]
@@ -26,7 +29,7 @@ class TrigramIndex:
         """Return, for each key, how many of its trigrams occur in `text`."""
         postings = [
             self._postings[self._bucket_starts[bucket] : self._bucket_starts[bucket + 1]]
-            for bucket in set(_hash_trigrams(text).tolist())
+            for bucket in set(_hash_trigrams(expand_key(text)).tolist())
         ]
         key_indexes = np.concatenate([self._postings[:0], *postings])
         return np.bincount(key_indexes, minlength=len(self.trigram_counts))
