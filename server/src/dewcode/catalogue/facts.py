@@ -3,6 +3,7 @@
 import gzip
 import zlib
 from dataclasses import dataclass
+from enum import StrEnum
 from pathlib import Path
 
 from pydantic import TypeAdapter, ValidationError
@@ -29,6 +30,55 @@ class InventoryRow:
     is_added: bool = False
 
 
+class RegulatoryTable(StrEnum):
+    UV_FILTERS = "uv_filters"
+    COLORANTS = "colorants"
+    RESTRICTED = "restricted"
+    PRESERVATIVES = "preservatives"
+    PROHIBITED = "prohibited"
+
+
+ANNEX_NUMERALS = {
+    RegulatoryTable.PROHIBITED: "II",
+    RegulatoryTable.RESTRICTED: "III",
+    RegulatoryTable.COLORANTS: "IV",
+    RegulatoryTable.PRESERVATIVES: "V",
+    RegulatoryTable.UV_FILTERS: "VI",
+}
+
+
+class ProductScope(StrEnum):
+    ALL = "all"
+    RINSE_OFF = "rinse_off"
+    HAIR_DYE = "hair_dye"
+    OTHER = "other"
+
+
+@dataclass(frozen=True, slots=True, kw_only=True)
+class RegulatoryEntry:
+    """One row of an EU annex or a TFDA table."""
+
+    table: RegulatoryTable
+    number: str
+    data_date: str
+    names: tuple[str, ...] = ()
+    cas_numbers: tuple[str, ...] = ()
+    product_scope: ProductScope = ProductScope.ALL
+    # The distinct maximum concentrations of the row's product types.
+    limit_percents: tuple[float, ...] = ()
+    is_fragrance_allergen: bool = False
+
+
+@dataclass(frozen=True, slots=True, kw_only=True)
+class CirFinding:
+    # CIR's name, then the INCI name if it differs.
+    names: tuple[str, ...]
+    # S, SQ, I, Z, UNS or U; several if the finding differs by use.
+    codes: tuple[str, ...]
+    # "non-irritating", "non-sensitizing" or both.
+    formula_conditions: tuple[str, ...] = ()
+
+
 @dataclass(frozen=True, slots=True, kw_only=True)
 class Translation:
     inci_names: tuple[str, ...]
@@ -39,7 +89,13 @@ class Translation:
 @dataclass(frozen=True, slots=True, kw_only=True)
 class SourceFacts:
     inventory: tuple[InventoryRow, ...]
-    translations: tuple[Translation, ...]
+    inventory_date: str
+    annex_entries: tuple[RegulatoryEntry, ...]
+    tfda_entries: tuple[RegulatoryEntry, ...]
+    cir_findings: tuple[CirFinding, ...]
+    cir_date: str
+    chinese_names: tuple[Translation, ...]
+    korean_names: tuple[Translation, ...]
     frequencies: dict[str, int]
 
 
@@ -59,5 +115,5 @@ def read_facts(path: Path) -> SourceFacts:
         return FACTS_ADAPTER.validate_json(gzip.decompress(path.read_bytes()))
     except (OSError, EOFError, zlib.error, ValidationError) as error:
         raise CatalogueDataError(
-            f"{path} is missing or damaged; run `dewcode import-sources`"
+            f"{path} is missing or damaged; delete it and run `dewcode import-sources`"
         ) from error

@@ -4,12 +4,16 @@ import tomllib
 from pathlib import Path
 from typing import TypeVar
 
-from pydantic import TypeAdapter, ValidationError
+from pydantic import BaseModel, ConfigDict, TypeAdapter, ValidationError
 
 from dewcode.catalogue.errors import CatalogueDataError
 
 Table = TypeVar("Table")
 NameTable = dict[str, list[str]]
+
+
+class CuratedModel(BaseModel):
+    model_config = ConfigDict(extra="forbid", frozen=True, str_min_length=1)
 
 
 def read_curated_table(path: Path, schema: type[Table]) -> Table:

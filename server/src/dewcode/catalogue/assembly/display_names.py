@@ -26,8 +26,9 @@ SPECIAL_CASE_WORDS = {
 }
 WORD_PATTERN = re.compile(r"[^\W\d_]+(?:'S\b)?")
 # Locants ("p-Anisic Acid") and the suffixes of systematic names ("Hex-3-enol").
+# After a number, O is an oxygen atom ("3-O-Ethyl").
 LOWER_CASE_PATTERN = re.compile(
-    r"(?<![\w-])[MOP](?=-)|\bT(?=-Butyl)|(?<=\d-)(?:En[a-z]*|Ol|One|Yl)\b"
+    r"(?<!\d-)\b[MOP](?=-)|\bT(?=-Butyl)|(?<=\d-)(?:En[a-z]*|Ol|One|Yl)\b"
 )
 # "TEA" is triethanolamine only before a hyphen, and ceramide types are letter codes.
 UPPER_CASE_PATTERN = re.compile(r"\bTea(?=-)|(?<=Ceramide )[A-Z][a-z]{1,2}\b")

@@ -1,19 +1,16 @@
-"""Turns inventory rows into ingredients, one per substance, and indexes them by name."""
+"""The ingredients under assembly, indexed by name."""
 
+from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
-from pathlib import Path
+from functools import cached_property
 
-from dewcode.catalogue.assembly.curated import NameTable, read_curated_table
-from dewcode.catalogue.assembly.display_names import format_display_name
-from dewcode.catalogue.assembly.name_variants import list_colorant_forms
+from dewcode.catalogue.assembly.curated import NameTable
 from dewcode.catalogue.errors import CatalogueDataError
-from dewcode.catalogue.facts import InventoryRow, SourceFacts
+from dewcode.catalogue.facts import InventoryRow
 from dewcode.catalogue.name_keys import create_name_key, find_by_name
 
-ADDITIONS_FILE = "additions.toml"
-ALIASES_FILE = "aliases.toml"
-COLORANTS_FILE = "us_colorants.toml"
+PREFIX_WILDCARD = "*"
 
 
 @dataclass(eq=False, slots=True)
@@ -26,6 +23,10 @@ class Ingredient:
     aliases: list[str] = field(default_factory=list)
     label_names: list[str] = field(default_factory=list)
     frequency: int = 0
+
+    @property
+    def is_in_inventory(self) -> bool:
+        return not all(row.is_added for row in self.rows)
 
 
 class IngredientIndex:
@@ -47,6 +48,36 @@ class IngredientIndex:
             raise CatalogueDataError(f"{file_name}: {name!r} matches no ingredient")
         return ingredient
 
+    def select_ingredients(self, names: Iterable[str], file_name: str) -> list[Ingredient]:
+        """Resolve curated `names`. One that ends in PREFIX_WILDCARD is a prefix of INCI names."""
+        selected = []
+        for name in names:
+            prefix = name.removesuffix(PREFIX_WILDCARD)
+            if prefix == name:
+                selected.append(self.get_ingredient_or_raise(name, file_name))
+            elif matches := [
+                item for item in self.ingredients if item.inci_name.startswith(prefix)
+            ]:
+                selected += matches
+            else:
+                raise CatalogueDataError(f"{file_name}: no ingredient starts with {prefix!r}")
+        return selected
+
+    def find_by_cas_numbers(self, cas_numbers: Iterable[str]) -> list[Ingredient]:
+        return [item for number in cas_numbers for item in self._ingredients_by_code[number]]
+
+    def find_by_annex_reference(self, reference: str) -> list[Ingredient]:
+        return self._ingredients_by_code[reference]
+
+    @cached_property
+    def _ingredients_by_code(self) -> defaultdict[str, list[Ingredient]]:
+        ingredients_by_code = defaultdict(list)
+        for ingredient in self.ingredients:
+            for row in ingredient.rows:
+                for code in row.cas_numbers + row.annex_references:
+                    ingredients_by_code[code].append(ingredient)
+        return ingredients_by_code
+
     def add_name(self, ingredient: Ingredient, name: str, *, is_alias: bool = False) -> Ingredient:
         """Give `name` to `ingredient` unless it is in use, and return the name's owner."""
         key = create_name_key(name)
@@ -64,56 +95,3 @@ class IngredientIndex:
                     raise CatalogueDataError(
                         f"{file_name}: {name!r} of {inci_name!r} is a name of {owner.inci_name!r}"
                     )
-
-
-def create_ingredient_index(facts: SourceFacts, curated_directory: Path) -> IngredientIndex:
-    """An inventory row whose name is another name of an ingredient is merged into it."""
-    additions = read_curated_table(curated_directory / ADDITIONS_FILE, NameTable)
-    aliases = read_curated_table(curated_directory / ALIASES_FILE, NameTable)
-    colorants = read_curated_table(curated_directory / COLORANTS_FILE, NameTable)
-    colorant_aliases = {
-        name: [list_colorant_forms(us_name)[0] for us_name in us_names]
-        for name, us_names in colorants.items()
-    }
-    colorant_forms = {
-        name: [form for us_name in us_names for form in list_colorant_forms(us_name)]
-        for name, us_names in colorants.items()
-    }
-    former_names = {
-        row.name: [format_display_name(row.former_name)]
-        for row in facts.inventory
-        if row.former_name and row.former_name != row.name
-    }
-    merged_keys = {
-        create_name_key(name)
-        for table in (aliases, colorant_forms, former_names)
-        for names in table.values()
-        for name in names
-    }
-    added_rows = [
-        InventoryRow(name=name.upper(), functions=tuple(functions), is_added=True)
-        for name, functions in additions.items()
-    ]
-    rows = {create_name_key(row.name): row for row in (*added_rows, *facts.inventory)}
-
-    index = IngredientIndex(
-        {
-            key: Ingredient(format_display_name(row.name), [row])
-            for key, row in rows.items()
-            if key not in merged_keys
-        }
-    )
-    index.add_curated_names(aliases, ALIASES_FILE, is_alias=True)
-    index.add_curated_names(colorant_aliases, COLORANTS_FILE, is_alias=True)
-    index.add_curated_names(colorant_forms, COLORANTS_FILE, is_alias=False)
-    for name, (former_name,) in former_names.items():
-        index.add_name(
-            index.get_ingredient_or_raise(name, ALIASES_FILE), former_name, is_alias=True
-        )
-    for key, row in rows.items():
-        if key in merged_keys:
-            index.get_ingredient_or_raise(row.name, ALIASES_FILE).rows.append(row)
-    for name, product_count in facts.frequencies.items():
-        if ingredient := index.find_ingredient(name):
-            ingredient.frequency += product_count
-    return index

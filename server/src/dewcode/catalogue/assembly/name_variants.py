@@ -8,7 +8,10 @@ US_COLORANT_PATTERN = re.compile(r"(Ext\. )?(?:FD&C|D&C) (\w+) No\. (\d+)")
 CERTIFICATION_PREFIXES = ("", "FD&C ", "D&C ")
 LAKE_SUFFIXES = ("", " Lake", " Aluminum Lake", " Al Lake", " Calcium Lake", " Barium Lake")
 
-US_BOTANICAL_PATTERN = re.compile(r"[A-Za-z -]+ \(([A-Za-z' -]+)\)((?: [A-Za-z/]+)+)")
+# The lookahead skips derivatives, such as "Hydrolyzed Zea Mays (Corn) Starch".
+US_BOTANICAL_PATTERN = re.compile(
+    r"(?![A-Za-z]+ed )(?:[A-Za-z-]+ ){2,3}\(([A-Z][A-Za-z' -]+)\)((?: [A-Za-z/]+)+)"
+)
 PLANT_PART = (
     "(?:Bark|Bran|Bud|Bulb|Flower|Fruit|Germ|Herb|Kernel|Leaf|Nut|Peel|Rhizome|Root|Seed|Stem"
     "|Twig|Vine|Wood)"
@@ -35,9 +38,7 @@ def list_colorant_forms(us_name: str) -> list[str]:
 def derive_english_name(us_name: str) -> str | None:
     """Turn "Daucus Carota Sativa (Carrot) Seed Oil" into "Carrot Seed Oil"."""
     match = US_BOTANICAL_PATTERN.fullmatch(us_name)
-    if match is None or us_name.startswith(("Hydrogenated", "Hydrolyzed")):
-        return None
-    return match[1] + match[2]
+    return match[1] + match[2] if match else None
 
 
 def remove_plant_parts(name: str) -> str:

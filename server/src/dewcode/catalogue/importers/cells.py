@@ -11,6 +11,10 @@ Inventory = Mapping[str, InventoryRow]
 CAS_NUMBER_PATTERN = re.compile(r"(?<![\d-])\d{2,7}-\d{2}-\d(?![\d-])")
 # A comma between digits is part of a chemical name, as in "1,2-Hexanediol".
 COMMA_PATTERN = r"(?<!\d),|,(?!\d)"
+LEGAL_SUFFIX_PATTERN = re.compile(
+    r" ?[(\[](?:INNM?|INCI|ISO|\d+)[)\]]|,? (?:and its|except|if|when|with the exception) .*"
+)
+PERCENT_PATTERN = re.compile(r"(\d+(?:[.,]\d+)?)\s*[%％]")
 MAX_FRAGMENTS_PER_NAME = 8
 
 
@@ -40,3 +44,23 @@ def find_leading_name(fragments: list[str], inventory: Inventory) -> tuple[str, 
         if row := find_by_name(inventory, " ".join(fragments[:count])):
             return row.name, count
     return fragments[0], 1
+
+
+def parse_substance_names(cell: str) -> tuple[str, ...]:
+    """Return the names in a legal description, such as "Lidocaine (INN) and its salts".
+
+    Brackets are not separators: "(2-Isopropylpent-4-enoyl)urea" does not name urea.
+    """
+    parts = re.split(r";| / ", collapse_whitespace(cell))
+    names = (LEGAL_SUFFIX_PATTERN.sub("", part).strip() for part in parts)
+    return tuple(dict.fromkeys(name for name in names if any(map(str.isalnum, name))))
+
+
+def parse_limit_percents(cell: str) -> tuple[float, ...]:
+    numbers = PERCENT_PATTERN.findall(cell)
+    return tuple(dict.fromkeys(float(number.replace(",", ".")) for number in numbers))
+
+
+def is_mixture(name_cell: str) -> bool:
+    """The entry of a mixture, as "Citric acid (and) Silver citrate", covers neither part alone."""
+    return "(and)" in name_cell.lower()

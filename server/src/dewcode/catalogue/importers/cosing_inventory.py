@@ -12,10 +12,12 @@ from dewcode.catalogue.importers.cells import Inventory, collapse_whitespace, pa
 from dewcode.catalogue.importers.tables import read_csv_rows, read_text
 from dewcode.catalogue.name_keys import create_name_key, remove_parenthesized_words
 
+INVENTORY_DATE = "2026-08-20"
 INVENTORY_FILE = "cosing/inventory_2026-08.json.gz"
 DRUG_NAMES_FILE = "cosing/inventory_export_2023.csv.gz"
 DRUG_NAME_COLUMNS = ("INN name", "Ph. Eur. Name")
 
+NAMING_BODY_PATTERN = re.compile(r"[(\[][A-Z:]{3,}[)\]}]")
 FORMER_NAME_PATTERN = re.compile(r"(.+?) ?\(FORMERLY (.+)\)")
 ANNEX_REFERENCE_PATTERN = re.compile(r"\b(II|III|IV|V|VI) ?/ ?(\d+[a-z]?)\b")
 VOLATILE_OIL_PATTERN = re.compile(r"\b(?:is|are) (?:the|an?) (?:volatile|essential) oil", re.I)
@@ -55,7 +57,7 @@ def read_drug_names(path: Path) -> dict[str, tuple[str, ...]]:
     drug_names = {}
     for row in read_csv_rows(path, ["INCI name", *DRUG_NAME_COLUMNS]):
         text = ";".join(row[column] for column in DRUG_NAME_COLUMNS)
-        names = re.split(r";| / ", re.sub(r"[(\[]\w*INN\w*[)\]]", "", text))
+        names = re.split(r";| / ", NAMING_BODY_PATTERN.sub("", text))
         drug_names[create_name_key(row["INCI name"])] = tuple(
             collapse_whitespace(name) for name in names if create_name_key(name)
         )
