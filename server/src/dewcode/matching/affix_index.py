@@ -14,6 +14,11 @@ class Extensions(NamedTuple):
     name_count: int
     total_frequency: int
 
+    @property
+    def weight(self) -> int:
+        """The total frequency, with each name counted once more than it was seen."""
+        return self.name_count + self.total_frequency
+
 
 class AffixIndex:
     """Indexes prefixes, or with `is_reversed` suffixes."""

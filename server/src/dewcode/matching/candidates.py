@@ -134,7 +134,7 @@ def _find_misspelled(
             ):
                 continue
             edit_cost = calculate_edit_cost(name, view.get_span(start, end), name_index)
-            if edit_cost <= max_cost:
+            if math.isfinite(edit_cost):
                 yield view.create_candidate(start, end, name, edit_cost)
 
 

@@ -91,6 +91,14 @@ class LabelText:
     def is_digit(self, index: int) -> bool:
         return self.printed_text[self.offsets[index]].isdecimal()
 
+    def is_delimited(self, start: int, end: int) -> bool:
+        """Return whether the span and a separator on each side of it are on one line."""
+        if start == 0 or end == len(self.key):
+            return False
+        surroundings = self.printed_text[self.offsets[start - 1] : self.offsets[end - 1]]
+        is_separated = min(self.boundaries[start], self.boundaries[end]) >= Boundary.SEPARATOR
+        return is_separated and "\n" not in surroundings and not self.starts_line(end)
+
     def starts_line(self, index: int) -> bool:
         """Return whether a line break with no comma precedes `key[index]`."""
         punctuation = self.printed_text[self.offsets[index - 1] + 1 : self.offsets[index]]

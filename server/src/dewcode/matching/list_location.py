@@ -1,7 +1,7 @@
 """Finds the ingredient list among the other text of a label."""
 
 from dewcode.matching.keywords import HEADING_ROLES, Role
-from dewcode.matching.label_text import Boundary, LabelText
+from dewcode.matching.label_text import SEPARATOR, Boundary, LabelText
 from dewcode.matching.runs import Run, split_runs
 from dewcode.matching.segments import Segment
 
@@ -13,10 +13,12 @@ MIN_DETACHED_INGREDIENT_COUNT = 2
 MAX_LOOKAHEAD_RUN_COUNT = 10
 
 
-def locate_list(label: LabelText, segments: list[Segment]) -> list[tuple[Segment, bool]]:
+def locate_list(
+    label: LabelText, segments: list[Segment], *, is_continuation: bool
+) -> list[tuple[Segment, bool]]:
     """Return the segments of the list, each with whether it is in a may-contain block."""
     runs = split_runs(label, segments)
-    list_indexes = _find_core_indexes(label, runs)
+    list_indexes = _find_core_indexes(label, runs, is_continuation=is_continuation)
     for index in reversed(range(len(runs) - 1)):
         if index + 1 in list_indexes and _begins_list(label, runs[index], runs[index + 1]):
             list_indexes.add(index)
@@ -38,20 +40,25 @@ def locate_list(label: LabelText, segments: list[Segment]) -> list[tuple[Segment
     return list_segments
 
 
-def _find_core_indexes(label: LabelText, runs: list[Run]) -> set[int]:
+def _find_core_indexes(label: LabelText, runs: list[Run], *, is_continuation: bool) -> set[int]:
     """Return the indexes of the runs that are a list on their own evidence."""
     core_indexes = {
         index
         for index, run in enumerate(runs)
         if run.ingredient_count >= _get_min_count(label, run)
     }
-    if core_indexes or not label.is_typed:
+    if core_indexes or not (label.is_typed or is_continuation):
         return core_indexes
-    return {
-        index
-        for index, run in enumerate(runs)
-        if run.ingredient_count and not _is_in_sentence(label, run)
-    }
+    return {index for index, run in enumerate(runs) if _is_short_list(label, run)}
+
+
+def _is_short_list(label: LabelText, run: Run) -> bool:
+    if _is_in_sentence(label, run):
+        return False
+    if label.is_typed:
+        return run.ingredient_count > 0
+    text = label.get_printed_text(run.segments[0].start, run.segments[-1].end)
+    return run.ingredient_count >= MIN_DETACHED_INGREDIENT_COUNT and bool(SEPARATOR.search(text))
 
 
 def _get_min_count(label: LabelText, run: Run) -> int:

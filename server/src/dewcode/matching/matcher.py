@@ -6,10 +6,11 @@ from dataclasses import replace
 from dewcode.matching.closest_name import find_closest_ingredient_id
 from dewcode.matching.colorants import list_bare_number_names
 from dewcode.matching.entries import IngredientNames, LabelEntry
+from dewcode.matching.label_text import parse_label_text
 from dewcode.matching.merging import merge_readings
 from dewcode.matching.name_index import NameIndex
 from dewcode.matching.names import list_ingredient_names, list_keyword_names
-from dewcode.matching.reading import ReadEntry, read_entries
+from dewcode.matching.reading import ReadEntry, read_label
 from dewcode.matching.stitching import stitch_transcripts
 
 
@@ -24,20 +25,27 @@ class IngredientMatcher:
 
     def match_transcripts(self, transcripts: Sequence[str]) -> list[LabelEntry]:
         """Match the recognition passes of one or more photos of one product."""
+        labels = [
+            parse_label_text(text, is_typed=False) for text in stitch_transcripts(transcripts)
+        ]
+        readings = [read_label(label, self._name_index) for label in labels]
+        if not any(reading.entries for reading in readings):
+            return []
         readings = [
-            read_entries(text, self._name_index, is_typed=False)
-            for text in stitch_transcripts(transcripts)
+            reading
+            if reading.entries
+            else read_label(label, self._name_index, is_continuation=True)
+            for label, reading in zip(labels, readings, strict=True)
         ]
         return self._finish_entries(merge_readings(readings))
 
     def match_typed_text(self, text: str) -> list[LabelEntry]:
         """Match a typed or pasted list, which needs no heading however short it is."""
-        return self._finish_entries(read_entries(text, self._name_index, is_typed=True))
+        label = parse_label_text(text, is_typed=True)
+        return self._finish_entries(read_label(label, self._name_index).entries)
 
-    def _finish_entries(self, reading: list[ReadEntry]) -> list[LabelEntry]:
-        if not any(read_entry.ingredient_id for read_entry in reading):
-            return []
-        return _remove_repeats([self._add_closest_ingredient(entry) for entry in reading])
+    def _finish_entries(self, read_entries: list[ReadEntry]) -> list[LabelEntry]:
+        return _remove_repeats([self._add_closest_ingredient(entry) for entry in read_entries])
 
     def _add_closest_ingredient(self, read_entry: ReadEntry) -> LabelEntry:
         if read_entry.ingredient_id:

@@ -1,4 +1,4 @@
-"""Merges the entries of several transcripts of one label."""
+"""Merges the readings of several passes or photos by aligning their ingredient sequences."""
 
 from collections.abc import Sequence
 from functools import reduce
@@ -6,57 +6,119 @@ from functools import reduce
 from rapidfuzz import fuzz
 from rapidfuzz.distance import LCSseq
 
-from dewcode.matching.reading import ReadEntry
+from dewcode.matching.reading import ReadEntry, Reading
 
-# Two entries whose keys overlap this well (0 to 100) were read from the same print.
-MIN_SAME_PRINT_SCORE = 75
+# Keys that overlap this well (0 to 100) were read from the same print.
+MIN_SAME_PRINT_SCORE = 72
+# An exact name yields only to a name that holds nearly all of it.
+MIN_CUT_NAME_SCORE = 90
 EDIT_PENALTY = 4
+# Unrecognized text is resolved by recognized text of this share of its length at its position.
+MIN_RESOLVED_LENGTH_RATIO = 0.6
 
 
-def merge_readings(readings: Sequence[list[ReadEntry]]) -> list[ReadEntry]:
-    return reduce(_merge_pair, readings, [])
+def merge_readings(readings: Sequence[Reading]) -> list[ReadEntry]:
+    return reduce(_merge_pair, readings).entries if readings else []
 
 
-def _merge_pair(first: list[ReadEntry], second: list[ReadEntry]) -> list[ReadEntry]:
-    """Align the ingredients that both have, and merge the gaps between them."""
-    first_ids = [entry.ingredient_id or "unrecognized in first" for entry in first]
-    second_ids = [entry.ingredient_id or "unrecognized in second" for entry in second]
-    shared_ids = set(first_ids) & set(second_ids)
+def _merge_pair(first: Reading, second: Reading) -> Reading:
+    if first.ingredient_ids.isdisjoint(second.ingredient_ids):
+        start, end = sorted((first, second), key=lambda reading: not reading.has_heading)
+        entries = start.entries + end.entries
+    else:
+        base, other = sorted((first, second), key=lambda reading: -len(reading.ingredient_ids))
+        entries = _merge_overlapping(base, other)
+    return Reading(entries, first.key + second.key, first.has_heading or second.has_heading)
+
+
+def _merge_overlapping(base: Reading, other: Reading) -> list[ReadEntry]:
+    """Align the ingredients that both readings have, and merge the gaps between them."""
+    base_ids = [entry.ingredient_id or "unrecognized in base" for entry in base.entries]
+    other_ids = [entry.ingredient_id or "unrecognized in other" for entry in other.entries]
     merged_entries: list[ReadEntry] = []
-    first_start = second_start = 0
-    for block in LCSseq.editops(first_ids, second_ids).as_matching_blocks():
-        merged_entries += _merge_gap(
-            first[first_start : block.a], second[second_start : block.b], shared_ids
+    base_start = other_start = 0
+    for block in LCSseq.editops(base_ids, other_ids).as_matching_blocks():
+        base_gap, other_gap = (
+            base.entries[base_start : block.a],
+            other.entries[other_start : block.b],
         )
-        first_start, second_start = block.a + block.size, block.b + block.size
-        pairs = zip(first[block.a : first_start], second[block.b : second_start], strict=True)
-        merged_entries += [max(pair, key=_measure_evidence) for pair in pairs]
+        merged_entries += _merge_gap(base_gap, other_gap, base, other)
+        base_start, other_start = block.a + block.size, block.b + block.size
+        pairs = zip(
+            base.entries[block.a : base_start], other.entries[block.b : other_start], strict=True
+        )
+        merged_entries += [_choose_entry(*pair) for pair in pairs]
     return merged_entries
 
 
+def _choose_entry(*entries: ReadEntry) -> ReadEntry:
+    """Prefer may-contain: a reading can lose that heading, but does not invent it."""
+    return max(entries, key=lambda entry: (entry.entry.may_contain, _measure_evidence(entry)))
+
+
 def _merge_gap(
-    first: list[ReadEntry], second: list[ReadEntry], shared_ids: set[str]
+    base_gap: list[ReadEntry], other_gap: list[ReadEntry], base: Reading, other: Reading
 ) -> list[ReadEntry]:
-    kept_second = [
+    base_matches = _list_exclusive_matches(base_gap, other)
+    added_matches = [
         entry
-        for entry in second
-        if entry.ingredient_id not in shared_ids and not _is_superseded(entry, first)
+        for entry in _list_exclusive_matches(other_gap, base)
+        if not _is_misread(entry, base_matches)
     ]
-    kept_first = [
+    kept_entries = [
         entry
-        for entry in first
-        if entry.ingredient_id in shared_ids or not _is_superseded(entry, kept_second)
+        for entry in _remove_resolved(base_gap, added_matches, other)
+        if not (entry in base_matches and _is_misread(entry, added_matches))
     ]
-    return kept_first + kept_second
+    # Of unrecognized text that both transcripts hold, the better reading is the judge.
+    added_entries = [
+        entry
+        for entry in _remove_resolved(other_gap, base_gap, base)
+        if entry in added_matches
+        or not (entry.ingredient_id or _is_same_print(entry.key, base.key))
+    ]
+    return kept_entries + added_entries
 
 
-def _is_superseded(entry: ReadEntry, rivals: list[ReadEntry]) -> bool:
+def _list_exclusive_matches(entries: list[ReadEntry], other: Reading) -> list[ReadEntry]:
+    other_ids = other.ingredient_ids
+    return [
+        entry for entry in entries if entry.ingredient_id and entry.ingredient_id not in other_ids
+    ]
+
+
+def _is_misread(entry: ReadEntry, rivals: list[ReadEntry]) -> bool:
+    """Return whether a rival is a better reading of the same print."""
+    if entry.is_delimited and not entry.edit_cost:
+        return False
+    min_score = MIN_SAME_PRINT_SCORE if entry.edit_cost else MIN_CUT_NAME_SCORE
     return any(
         _measure_evidence(rival) >= _measure_evidence(entry)
-        and fuzz.partial_ratio(entry.key, rival.key, score_cutoff=MIN_SAME_PRINT_SCORE)
+        and fuzz.partial_ratio(entry.key, rival.key) >= min_score
         for rival in rivals
     )
 
 
-def _measure_evidence(entry: ReadEntry) -> tuple[bool, float]:
-    return entry.ingredient_id is not None, len(entry.key) - EDIT_PENALTY * entry.edit_cost
+def _remove_resolved(
+    gap: list[ReadEntry], replacements: list[ReadEntry], other: Reading
+) -> list[ReadEntry]:
+    """Drop the unrecognized entries that `other` recognizes or `replacements` account for."""
+    recognized_key = "".join(entry.key for entry in other.entries if entry.ingredient_id)
+    available_length = sum(len(entry.key) for entry in replacements)
+    remaining_entries = []
+    for entry in gap:
+        if entry.ingredient_id:
+            remaining_entries.append(entry)
+        elif available_length >= MIN_RESOLVED_LENGTH_RATIO * len(entry.key):
+            available_length -= len(entry.key)
+        elif fuzz.partial_ratio(entry.key, recognized_key) < MIN_CUT_NAME_SCORE:
+            remaining_entries.append(entry)
+    return remaining_entries
+
+
+def _is_same_print(key: str, transcript_key: str) -> bool:
+    return fuzz.partial_ratio(key, transcript_key) >= MIN_SAME_PRINT_SCORE
+
+
+def _measure_evidence(entry: ReadEntry) -> float:
+    return len(entry.key) - EDIT_PENALTY * entry.edit_cost

@@ -4,7 +4,7 @@ from typing import NamedTuple
 
 from dewcode.matching.entries import IngredientNames
 from dewcode.matching.keywords import KEYWORDS, Role
-from dewcode.matching.normalization import build_key
+from dewcode.matching.normalization import build_key, measure_key
 
 
 class Name(NamedTuple):
@@ -26,7 +26,7 @@ def create_ingredient_name(ingredient: IngredientNames, text: str) -> Name:
 def list_ingredient_names(ingredient: IngredientNames) -> list[Name]:
     texts = (ingredient.inci_name, *ingredient.aliases, *ingredient.label_names)
     names = [create_ingredient_name(ingredient, text) for text in texts]
-    return [name for name in names if name.key]
+    return [name for name in names if measure_key(name.key) > 1]
 
 
 def list_keyword_names() -> list[Name]:

@@ -20,7 +20,7 @@ LATIN_LOOK_ALIKES = "il 1l ıl łl 0o øo"
 CYRILLIC_LOOK_ALIKES = "аa вb еe кk мm нh оo рp сc тt уy хx іl"
 KANA_LOOK_ALIKES = "力カ 一ー 口ロ 工エ 二ニ 卜ト 夕タ 八ハ 才オ 千チ へヘ りリ"
 SMALL_KANA = "ァア ィイ ゥウ ェエ ォオ ッツ ャヤ ュユ ョヨ"
-TAIWANESE_CHEMICAL_CHARACTERS = "醯酰 矽硅"
+TAIWANESE_CHEMICAL_CHARACTERS = "醯酰 矽硅 萃提"
 # Korean transliterates "th" and "s" in two ways each: 메칠 and 메틸, 애씨드 and 애시드.
 KOREAN_CONSONANTS = "\u110e\u1110 \u110a\u1109"
 CHARACTER_FOLDS = {
@@ -36,8 +36,8 @@ CHARACTER_FOLDS = {
     for pair in pairs.split()
 } | str.maketrans({"α": "alpha", "β": "beta", "γ": "gamma", "æ": "ae", "œ": "oe"})
 
-# The jamo that the long transliteration of "i" adds: 다이 and 디, 아이소 and 이소.
-KOREAN_OPTIONAL_JAMO = re.compile("\u1161\u110b(?=\u1175)")
+# The jamo that Korean's long "i" adds (다이 and 디), and the ending of "extract" that Taiwan omits.
+OPTIONAL_CHARACTERS = re.compile("\u1161\u110b(?=\u1175)|(?<=提取)[物液]")
 
 SYLLABIC_CHARACTER = re.compile("[\u3040-\u9fff]")
 LETTERS_PER_SYLLABIC_CHARACTER = 3
@@ -59,7 +59,7 @@ def fold_character(character: str) -> str:
 
 
 def build_key(text: str) -> str:
-    return KOREAN_OPTIONAL_JAMO.sub("", "".join(map(fold_character, text)))
+    return OPTIONAL_CHARACTERS.sub("", "".join(map(fold_character, text)))
 
 
 def build_key_offsets(text: str) -> list[int]:
@@ -68,7 +68,7 @@ def build_key_offsets(text: str) -> list[int]:
     offsets = [offset for offset, fold in enumerate(folds) for _ in fold]
     removed_indexes = {
         index
-        for match in KOREAN_OPTIONAL_JAMO.finditer("".join(folds))
+        for match in OPTIONAL_CHARACTERS.finditer("".join(folds))
         for index in range(*match.span())
     }
     return [offset for index, offset in enumerate(offsets) if index not in removed_indexes]

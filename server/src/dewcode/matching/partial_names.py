@@ -57,8 +57,15 @@ def _is_name_with_fragment(
     sides = [(left, name_index.prefixes), (right, name_index.suffixes)]
     (match, match_affixes), (fragment, fragment_affixes) = sides if left.name else sides[::-1]
     boundary = label.boundaries[right.start]
-    if match.name is None or _is_stray_mark(label, fragment, boundary):
+    if match.name is None:
         return False
+    # Within a word, only an exact name is evidence of a lost separator.
+    if boundary is Boundary.NONE and match.edit_cost:
+        return True
+    if _is_stray_mark(label, fragment, boundary):
+        return (
+            match_affixes.measure_extensions(label.key[left.start : right.end]).total_frequency > 0
+        )
     if match.role is Role.QUALIFIER:
         return True
     fragment_key = label.key[fragment.start : fragment.end]
@@ -68,10 +75,7 @@ def _is_name_with_fragment(
     is_affix = fragment_affixes.measure_extensions(fragment_key).name_count >= MIN_AFFIX_NAME_COUNT
     if boundary is Boundary.SLASH:
         return is_affix and is_usually_extended
-    # Within a word, only an exact Latin name is evidence of a lost separator.
-    if is_affix or (
-        boundary is Boundary.NONE and (match.edit_cost or not match.name.key.isascii())
-    ):
+    if is_affix or (boundary is Boundary.NONE and not match.name.key.isascii()):
         return True
     can_extend = match_affixes.measure_extensions(match.name.key).name_count > 0
     return can_extend if label.is_typed else is_usually_extended
@@ -86,5 +90,4 @@ def _is_stray_mark(label: LabelText, fragment: Segment, boundary: Boundary) -> b
 
 def _calculate_extension_odds(name: Name, affixes: AffixIndex) -> float:
     """Return how much more often labels print `name` within a longer name than alone."""
-    name_count, total_frequency = affixes.measure_extensions(name.key)
-    return (name_count + total_frequency) / (1 + name.frequency)
+    return affixes.measure_extensions(name.key).weight / (1 + name.frequency)

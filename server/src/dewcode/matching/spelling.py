@@ -2,14 +2,13 @@
 
 import math
 import re
-from collections import defaultdict
 from collections.abc import Sequence
 from functools import lru_cache
 from typing import NamedTuple
 
 from rapidfuzz.distance import OSA, Editop, Levenshtein
 
-from dewcode.matching.keywords import HEADING_ROLES
+from dewcode.matching.keywords import HEADING_ROLES, Role
 from dewcode.matching.name_index import NameIndex
 from dewcode.matching.names import Name
 from dewcode.matching.normalization import build_key
@@ -37,6 +36,7 @@ MIN_GENERIC_SUFFIX_LENGTH = 5
 STEM_TOLERANCE = 1.3
 # With a stem this long, one edit may replace a valid word: "Caprylic/Capric Triglycerides".
 MIN_SLIP_STEM_LENGTH = 8
+MAX_OTHER_COMPLETION_RATIO = 0.3
 # Names that differ only by these are different substances: "Stearate" and "Distearate".
 CHEMICAL_PREFIX = re.compile(
     "|".join(map(build_key, ("mono", "di", "tri", "tetra", "poly", "iso")))
@@ -67,38 +67,57 @@ def calculate_max_edit_cost(name: Name, *, is_typed: bool) -> float:
 
 def calculate_edit_cost(name: Name, span: PrintedSpan, name_index: NameIndex) -> float:
     """Return the cost of reading `span` as `name`; infinite if it is more likely another name."""
-    if CHEMICAL_PREFIX.sub("", name.key) == CHEMICAL_PREFIX.sub("", span.key):
-        return math.inf
-    words = _list_character_words(name.text)
-    # "Rose" is all that tells "Rose Extract" from thousands of other extracts.
-    suffix_length = name_index.suffixes.measure_common_affix(name.key, MIN_GENERIC_SUFFIX_COUNT)
-    stem_length = len(name.key) - (
-        suffix_length if suffix_length >= MIN_GENERIC_SUFFIX_LENGTH else 0
-    )
-    word_costs: defaultdict[Word, float] = defaultdict(float)
-    stem_cost = 0.0
-    for edit in Levenshtein.editops(name.key, span.key):
-        cost = _get_operation_cost(edit, name, span)
-        word_costs[words[min(edit.src_pos, len(words) - 1)]] += cost
-        stem_cost += cost if edit.src_pos < stem_length else 0
+    costs = _list_character_costs(name, span)
     # Two swapped letters are two Levenshtein edits but one mistake.
     swap_count = Levenshtein.distance(name.key, span.key) - OSA.distance(name.key, span.key)
-    total_cost = max(sum(word_costs.values()) - swap_count, SIMILAR_PAIR_COST)
-
-    changes_stem = (
-        stem_cost - swap_count
-        > STEM_TOLERANCE * _get_edit_ratio(name, is_typed=span.is_typed) * stem_length
-    )
-    changes_word = any(
-        cost - swap_count > _get_max_word_cost(word) for word, cost in word_costs.items()
-    )
-    changes_valid_word = any(
-        key in name_index.word_keys and key not in name.key for key in span.word_keys
-    )
+    total_cost = max(sum(costs) - swap_count, SIMILAR_PAIR_COST)
+    stem_length = _measure_stem(name, name_index)
+    max_stem_cost = STEM_TOLERANCE * _get_edit_ratio(name, is_typed=span.is_typed) * stem_length
     is_minor_slip = total_cost <= 1 and stem_length >= MIN_SLIP_STEM_LENGTH and name.frequency > 0
-    if changes_stem or changes_word or (changes_valid_word and not is_minor_slip):
-        return math.inf
-    return total_cost
+    is_another_name = (
+        total_cost > calculate_max_edit_cost(name, is_typed=span.is_typed)
+        or sum(costs[:stem_length]) - swap_count > max_stem_cost
+        or any(
+            sum(costs[word.start : word.start + word.length]) - swap_count
+            > _get_max_word_cost(word)
+            for word in set(_list_character_words(name.text))
+        )
+        or CHEMICAL_PREFIX.sub("", name.key) == CHEMICAL_PREFIX.sub("", span.key)
+        or (_replaces_valid_word(name, span, name_index) and not is_minor_slip)
+        or _is_cut_from_other_name(name, span.key, name_index)
+    )
+    return math.inf if is_another_name else total_cost
+
+
+def _list_character_costs(name: Name, span: PrintedSpan) -> list[float]:
+    costs = [0.0] * len(name.key)
+    for edit in Levenshtein.editops(name.key, span.key):
+        costs[min(edit.src_pos, len(costs) - 1)] += _get_operation_cost(edit, name, span)
+    return costs
+
+
+def _measure_stem(name: Name, name_index: NameIndex) -> int:
+    """The stem "Rose" is all that tells "Rose Extract" from thousands of other extracts."""
+    suffix_length = name_index.suffixes.measure_common_affix(name.key, MIN_GENERIC_SUFFIX_COUNT)
+    stem_length = len(name.key) - suffix_length
+    is_generic = measure_key(name.key[stem_length:]) >= MIN_GENERIC_SUFFIX_LENGTH
+    return stem_length if is_generic else len(name.key)
+
+
+def _replaces_valid_word(name: Name, span: PrintedSpan, name_index: NameIndex) -> bool:
+    return any(key in name_index.word_keys and key not in name.key for key in span.word_keys)
+
+
+def _is_cut_from_other_name(name: Name, span_key: str, name_index: NameIndex) -> bool:
+    """Return whether the span is rather part of a name, as "Sodium Laure" and "Tocopheryl" are."""
+    completions = (
+        name_index.prefixes.measure_extensions(span_key).weight
+        + name_index.suffixes.measure_extensions(span_key).weight
+    )
+    own_weight = 1 + name.frequency
+    is_own_part = name.key.startswith(span_key) or name.key.endswith(span_key)
+    other_weight = completions - is_own_part * own_weight
+    return name.role is Role.INGREDIENT and other_weight > MAX_OTHER_COMPLETION_RATIO * own_weight
 
 
 def _get_edit_ratio(name: Name, *, is_typed: bool) -> float:
