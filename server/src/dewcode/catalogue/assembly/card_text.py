@@ -10,7 +10,6 @@ from dewcode.catalogue.entry import SourceFinding, SourceName
 from dewcode.catalogue.errors import CatalogueDataError
 
 FUNCTIONS_FILE = "functions.toml"
-MAX_SUMMARY_PURPOSES = 2
 UNKNOWN_FUNCTION_LABEL = "Function not reported"
 UNKNOWN_FUNCTION_TEXT = "Our sources name this ingredient without saying what it does."
 LIMITED_DATA_TEXT = (
@@ -92,7 +91,7 @@ class FunctionDescriber:
         purposes = list(dict.fromkeys(f"to {text.purpose}" for text in texts))
         return FunctionDescription(
             label=texts[0].label,
-            summary=f"Used {join_phrases(purposes[:MAX_SUMMARY_PURPOSES])}.",
+            summary=f"Used in cosmetics {purposes[0]}.",
             details=f"Depending on the product, it is there {join_phrases(purposes)}."
             if len(purposes) > 1
             else f"Its one reported use is {purposes[0]}.",
@@ -114,4 +113,4 @@ def compose_deep_text(
 def derive_common_name(ingredient: Ingredient) -> str | None:
     if ingredient.english_name:
         return ingredient.english_name.capitalize()
-    return ingredient.aliases[0] if ingredient.aliases else None
+    return next((name for name in ingredient.aliases if not name.startswith("CI ")), None)

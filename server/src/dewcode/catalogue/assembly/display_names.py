@@ -10,7 +10,7 @@ ID_DIGEST_LENGTH = 8
 
 ABBREVIATION_PATTERN = re.compile(
     "AMP|AMPD|ATP|BHA|BHT|CHDM|CI|DATEM|DBM|DEA|DEDM|DIPA|DL|DM|DMAPA|DMDM|DMHF|DMPA|DMSO|DNA|DVB"
-    "|EDTA|EDTHP|EDTMP|FCF|HC|HDI|HEA|HEDTA|HEMA|HIV|HPMA|II|III|IPDI|IV|MA|MDI|MDM|MEA|MEK|MIBK"
+    "|EDTA|EDTHP|EDTMP|FCF|HC|HDI|HEA|HEDTA|HEMA|HIV|HPMA|II|III|IPDI|IV|MDI|MDM|MEA|MEK|MIBK"
     "|MIPA|NTA|PABA|PCA|PEG|PEI|PG|PMMA|PNA|PPG|PTFE|PVM|PVP|RNA|SD|SE|SMDI|SP|TAED|TBHQ|TDI|TIPA"
     "|TMDI|TMHDI|TMP|UV|VA|VP"
 )
@@ -30,8 +30,8 @@ WORD_PATTERN = re.compile(r"[^\W\d_]+(?:'S\b)?")
 LOWER_CASE_PATTERN = re.compile(
     r"(?<!\d-)\b[MOP](?=-)|\bT(?=-Butyl)|(?<=\d-)(?:En[a-z]*|Ol|One|Yl)\b"
 )
-# "TEA" is triethanolamine only before a hyphen, and ceramide types are letter codes.
-UPPER_CASE_PATTERN = re.compile(r"\bTea(?=-)|(?<=Ceramide )[A-Z][a-z]{1,2}\b")
+# Abbreviations that are also words (triethanolamine, maleic anhydride), and ceramide types.
+UPPER_CASE_PATTERN = re.compile(r"\bTea(?=-)|\bMa\b(?!-Yuen)|(?<=Ceramide )[A-Z][a-z]{1,2}\b")
 
 
 @cache

@@ -55,21 +55,39 @@ def format_entry_reference(jurisdiction: Jurisdiction, table: RegulatoryTable, n
     return f"{TABLE_NAMES[jurisdiction][table]}, entry {number}"
 
 
+def describe_restriction(entry: RegulatoryEntry) -> str:
+    match entry.limit_percents:
+        case []:
+            return "allowed with conditions"
+        case [percent]:
+            return f"limited to {percent:g}%{PRODUCT_SCOPES[entry.product_scope]}"
+        case _:
+            return "limited by product type"
+
+
+def describe_permission(entry: RegulatoryEntry) -> str:
+    use, scope = PERMITTED_USES[entry.table], PRODUCT_SCOPES[entry.product_scope]
+    match entry.limit_percents:
+        case []:
+            return use + scope
+        case [percent]:
+            return f"{use}{scope}, up to {percent:g}%"
+        case _ if entry.product_scope is ProductScope.OTHER:
+            return f"{use}, with limits by product type"
+        case _:
+            return f"{use}{scope}, within limits"
+
+
 def describe_entry(entry: RegulatoryEntry) -> str:
+    """Of a prohibited table, only hair-dye bans arrive here; prohibitions.py has the others."""
     if entry.table is RegulatoryTable.PROHIBITED:
         return "not allowed in hair dyes"
     if entry.is_fragrance_allergen:
         return "a fragrance allergen that labels must name"
-    limit_count = len(entry.limit_percents)
-    is_hair_dye = entry.product_scope is ProductScope.HAIR_DYE
-    if entry.table is RegulatoryTable.RESTRICTED and limit_count != 1 and not is_hair_dye:
-        return "limited in some product types" if limit_count else "allowed with conditions"
-    text = PERMITTED_USES[entry.table] + PRODUCT_SCOPES[entry.product_scope]
-    if limit_count == 1:
-        return f"{text}, up to {entry.limit_percents[0]:g}%"
-    if limit_count and entry.product_scope is ProductScope.OTHER:
-        return f"{PERMITTED_USES[entry.table]}, with limits by product type"
-    return f"{text}, within limits" if limit_count else text
+    has_one_use = entry.product_scope in (ProductScope.HAIR_DYE, ProductScope.RINSE_OFF)
+    if entry.table is RegulatoryTable.RESTRICTED and not has_one_use:
+        return describe_restriction(entry)
+    return describe_permission(entry)
 
 
 def describe_entries(entries: Sequence[RegulatoryEntry]) -> str:

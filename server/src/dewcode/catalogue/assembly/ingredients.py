@@ -1,5 +1,6 @@
 """The ingredients under assembly, indexed by name."""
 
+import fnmatch
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
@@ -10,7 +11,7 @@ from dewcode.catalogue.errors import CatalogueDataError
 from dewcode.catalogue.facts import InventoryRow
 from dewcode.catalogue.name_keys import create_name_key, find_by_name
 
-PREFIX_WILDCARD = "*"
+WILDCARD = "*"
 
 
 @dataclass(eq=False, slots=True)
@@ -34,6 +35,7 @@ class IngredientIndex:
 
     def __init__(self, ingredients_by_key: dict[str, Ingredient]) -> None:
         self.ingredients = list(ingredients_by_key.values())
+        self._inci_names = [ingredient.inci_name for ingredient in self.ingredients]
         self._ingredients_by_key = ingredients_by_key
 
     def find_ingredient(self, name: str) -> Ingredient | None:
@@ -49,18 +51,13 @@ class IngredientIndex:
         return ingredient
 
     def select_ingredients(self, names: Iterable[str], file_name: str) -> list[Ingredient]:
-        """Resolve curated `names`. One that ends in PREFIX_WILDCARD is a prefix of INCI names."""
+        """Resolve curated `names`. One that contains WILDCARD is a glob over INCI names."""
         selected = []
         for name in names:
-            prefix = name.removesuffix(PREFIX_WILDCARD)
-            if prefix == name:
-                selected.append(self.get_ingredient_or_raise(name, file_name))
-            elif matches := [
-                item for item in self.ingredients if item.inci_name.startswith(prefix)
-            ]:
-                selected += matches
-            else:
-                raise CatalogueDataError(f"{file_name}: no ingredient starts with {prefix!r}")
+            matches = fnmatch.filter(self._inci_names, name) if WILDCARD in name else [name]
+            if not matches:
+                raise CatalogueDataError(f"{file_name}: {name!r} matches no ingredient")
+            selected += [self.get_ingredient_or_raise(match, file_name) for match in matches]
         return selected
 
     def find_by_cas_numbers(self, cas_numbers: Iterable[str]) -> list[Ingredient]:

@@ -1,5 +1,6 @@
 """Adds the names that are matched on labels but not displayed."""
 
+import re
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from pathlib import Path
@@ -14,6 +15,8 @@ from dewcode.catalogue.name_keys import create_name_key
 LABEL_NAME_FILES = "names_*.toml"
 # A shared name denotes the ingredient that is at least this many times as frequent as all others.
 MIN_DOMINANCE_RATIO = 3
+# Rejects fragments, and inverted names such as "alum, ammonium".
+DRUG_NAME_PATTERN = re.compile(r"[^,]{4,}")
 # INN cells that name a class or a plant, or a second substance.
 AMBIGUOUS_DRUG_NAMES = frozenset({"amaranth", "anethum graveolens", "starch", "propolis gallas"})
 # Korean labels still print the former INCI terms Pareth and Isoparaffin.
@@ -42,7 +45,7 @@ def list_drug_names(index: IngredientIndex) -> Iterator[CandidateName]:
     for ingredient in index.ingredients:
         for row in ingredient.rows:
             for name in row.drug_names:
-                if "," not in name and name not in AMBIGUOUS_DRUG_NAMES:
+                if DRUG_NAME_PATTERN.fullmatch(name) and name not in AMBIGUOUS_DRUG_NAMES:
                     yield ingredient, format_display_name(name)
 
 

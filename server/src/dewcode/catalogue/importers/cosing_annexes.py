@@ -57,11 +57,16 @@ def parse_product_scope(row: TableRow) -> ProductScope:
     product_type = collapse_whitespace(row[PRODUCT_TYPE_COLUMN])
     # Some rows state the product type in the concentration cell.
     limit = collapse_whitespace(row[LIMIT_COLUMN])
-    if HAIR_DYE_PATTERN.search(product_type):
+    if HAIR_DYE_PATTERN.search(product_type) and "other" not in product_type.lower():
         return ProductScope.HAIR_DYE
     if RINSE_OFF_PATTERN.fullmatch(product_type or limit):
         return ProductScope.RINSE_OFF
     return ProductScope.OTHER if product_type or "product" in limit else ProductScope.ALL
+
+
+def parse_ingredient_limits(cell: str) -> tuple[float, ...]:
+    """A "content", as in "Maximum secondary amine content: 0.5%", is that of an impurity."""
+    return () if "content" in cell else parse_limit_percents(cell)
 
 
 def import_prohibitions(path: Path, inventory: Inventory) -> list[RegulatoryEntry]:
@@ -117,7 +122,7 @@ def import_permissions(
                 names=names or parse_substance_names(row[substance_column]),
                 cas_numbers=parse_cas_numbers(row[CAS_COLUMN]),
                 product_scope=parse_product_scope(row),
-                limit_percents=parse_limit_percents(row[LIMIT_COLUMN]),
+                limit_percents=parse_ingredient_limits(row[LIMIT_COLUMN]),
                 is_fragrance_allergen=bool(ALLERGEN_LABELLING_PATTERN.search(conditions)),
             )
         )

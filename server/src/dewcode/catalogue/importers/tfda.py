@@ -41,6 +41,7 @@ COLORANT_NAME_COLUMN = "Color_Index_Number／成分名"
 COLORANT_SCOPE_COLUMN = "使用範圍"
 
 HAIR_DYE_TEXT = "染髮"
+OTHER_PRODUCTS_TEXT = "其他"
 RINSE_OFF_TEXT = "立即沖洗產品"
 COLORANT_SCOPES = {
     "1": ProductScope.ALL,
@@ -53,7 +54,7 @@ NAME_SEPARATOR_PATTERN = r"/|\sand\s|\(\d\)|註"
 
 
 def parse_product_scope(product_type: str) -> ProductScope:
-    if HAIR_DYE_TEXT in product_type:
+    if HAIR_DYE_TEXT in product_type and OTHER_PRODUCTS_TEXT not in product_type:
         return ProductScope.HAIR_DYE
     if product_type == RINSE_OFF_TEXT:
         return ProductScope.RINSE_OFF
