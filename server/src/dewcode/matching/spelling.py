@@ -11,7 +11,7 @@ from rapidfuzz.distance import OSA, Editop, Levenshtein
 from dewcode.matching.keywords import HEADING_ROLES, Role
 from dewcode.matching.name_index import NameIndex
 from dewcode.matching.names import Name
-from dewcode.matching.normalization import build_key
+from dewcode.matching.normalization import build_key, measure_key
 
 # Key characters that OCR or a typist exchanges. In a key, "l" also stands for "i" and "1".
 SIMILAR_LETTERS = "lt lj lf lr ft fe fp cg ce co eo ae ao od oq og gq uv vy un nm nh hb mh rn sz ly"
