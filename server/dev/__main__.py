@@ -5,11 +5,15 @@ import os
 import typer
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.console_mailer import ConsoleMailer
 from dev.databases import DEFAULT_DATABASE_URL, create_database_if_missing
+from dev.sandbox_store import SandboxStoreClient
 from dewcode import cli
+from dewcode.adapters import Adapters
 from dewcode.main import create_app, serve_app
 from dewcode.settings import ApiSettings, load_settings
 from dewcode.startup import run_command_line
+from dewcode.subscriptions.models import Store
 
 DEFAULT_ENVIRONMENT = {
     "DATABASE_URL": DEFAULT_DATABASE_URL,
@@ -32,7 +36,8 @@ def prepare_database() -> None:
 @commands.command("api")
 def start_api(host: str = "0.0.0.0", port: int = 8000) -> None:
     """Serve the API to phones on the local network and to the browser preview."""
-    app = create_app(load_settings(ApiSettings))
+    stores = {store: SandboxStoreClient(store) for store in Store}
+    app = create_app(load_settings(ApiSettings), Adapters(mailer=ConsoleMailer(), stores=stores))
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )

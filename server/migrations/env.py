@@ -13,7 +13,9 @@ MODEL_MODULES = [
     "dewcode.blacklist.models",
     "dewcode.catalogue.models",
     "dewcode.idempotency",
+    "dewcode.linking.models",
     "dewcode.quota.models",
+    "dewcode.subscriptions.models",
 ]
 
 for module_name in MODEL_MODULES:

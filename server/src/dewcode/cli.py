@@ -18,9 +18,17 @@ commands = typer.Typer(no_args_is_help=True, add_completion=False, pretty_except
 @commands.command("api")
 def start_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP API and run the scheduled jobs."""
+    import httpx2
+
+    from dewcode.adapters import load_adapters, log_absent_adapters
     from dewcode.main import create_app, serve_app
 
-    serve_app(create_app(load_settings(ApiSettings)), host, port)
+    settings = load_settings(ApiSettings)
+    with httpx2.Client() as http_client:
+        adapters = load_adapters(settings, http_client)
+        app = create_app(settings, adapters)
+        log_absent_adapters(adapters)
+        serve_app(app, host, port)
 
 
 @commands.command("worker")

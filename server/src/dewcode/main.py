@@ -9,6 +9,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from dewcode.accounts.router import router as accounts_router
+from dewcode.adapters import Adapters
 from dewcode.analyses.router import router as analyses_router
 from dewcode.analyses.uploads import MAX_UPLOAD_BYTES
 from dewcode.api.body_limit import BodyLimitMiddleware
@@ -20,29 +21,34 @@ from dewcode.api.schemas import ErrorReply
 from dewcode.blacklist.router import router as blacklist_router
 from dewcode.catalogue.index_cache import CatalogueIndexCache
 from dewcode.catalogue.router import router as catalogue_router
+from dewcode.linking.router import router as linking_router
 from dewcode.matching.matcher import IngredientMatcher
 from dewcode.matching.search import IngredientSearch
 from dewcode.quota.router import router as quota_router
 from dewcode.scheduler import create_scheduler
 from dewcode.settings import ApiSettings
 from dewcode.startup import open_seeded_database
+from dewcode.subscriptions.router import router as subscriptions_router
 
 ROUTERS = [
     accounts_router,
     analyses_router,
     blacklist_router,
     catalogue_router,
+    linking_router,
     quota_router,
+    subscriptions_router,
     health_router,
 ]
 # The fastest level already shrinks a History page to about a fifth.
 GZIP_LEVEL = 1
 
 
-def create_app(settings: ApiSettings) -> FastAPI:
+def create_app(settings: ApiSettings, adapters: Adapters) -> FastAPI:
     app = define_api()
     app.state.context = AppContext(
         settings=settings,
+        adapters=adapters,
         session_factory=open_seeded_database(settings.database_url),
         rate_limiter=RateLimiter(settings.rate_limit_storage_url),
         search_cache=CatalogueIndexCache(IngredientSearch),

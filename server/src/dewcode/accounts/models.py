@@ -40,6 +40,8 @@ class User(Base):
     premium_expires_at: Mapped[datetime | None]
     email: Mapped[str | None] = mapped_column(unique=True)
     apple_subject: Mapped[str | None] = mapped_column(unique=True)
+    # Apple's refresh token, which is kept only to be revoked at deletion.
+    encrypted_apple_token: Mapped[bytes | None]
 
     profile: Mapped[SkinProfile] = relationship(cascade="all, delete-orphan", passive_deletes=True)
 

@@ -1,12 +1,13 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, BackgroundTasks, Request
 
 from dewcode.accounts import service
 from dewcode.accounts.authentication import CurrentUserId
 from dewcode.accounts.schemas import AccountRead, Profile, SessionRead
-from dewcode.accounts.tokens import create_token
+from dewcode.accounts.tokens import create_session
 from dewcode.api.dependencies import Context
+from dewcode.linking.apple_service import revoke_authorization
 
 router = APIRouter(tags=["accounts"])
 
@@ -20,7 +21,7 @@ def create_anonymous_session(context: Context, request: Request) -> SessionRead:
     )
     with context.session_factory.begin() as session:
         user_id = service.create_anonymous_user(session)
-    return SessionRead(user_id=user_id, token=create_token(context.settings, user_id))
+    return create_session(context.settings, user_id)
 
 
 @router.get("/account")
@@ -37,6 +38,9 @@ def update_profile(context: Context, user_id: CurrentUserId, profile: Profile) -
 
 
 @router.delete("/account", status_code=HTTPStatus.NO_CONTENT)
-def delete_account(context: Context, user_id: CurrentUserId) -> None:
+def delete_account(context: Context, user_id: CurrentUserId, tasks: BackgroundTasks) -> None:
+    """Delete all of the caller's data. Sign in with Apple is revoked after the reply."""
     with context.session_factory.begin() as session:
-        service.delete_account(session, user_id)
+        encrypted_apple_token = service.delete_account(session, user_id)
+    if encrypted_apple_token:
+        tasks.add_task(revoke_authorization, context, encrypted_apple_token)

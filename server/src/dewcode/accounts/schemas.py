@@ -1,11 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import StrictBool
+from pydantic import Field, StrictBool
 
 from dewcode.accounts.models import Plan
 from dewcode.api.schemas import ApiModel
 from dewcode.quota.schemas import QuotaRead
+from dewcode.subscriptions.schemas import EntitlementRead
 
 
 class SessionRead(ApiModel):
@@ -28,5 +29,8 @@ class AccountRead(ApiModel):
     is_apple_linked: bool
     plan: Plan
     premium_expires_at: datetime | None
+    entitlement: EntitlementRead | None = Field(
+        description="Null if the user owns no subscription; inactive after a lapse."
+    )
     profile: Profile
     quota: QuotaRead

@@ -9,6 +9,7 @@ from dewcode.accounts.schemas import AccountRead, Profile
 from dewcode.accounts.users import get_user, lock_user
 from dewcode.analyses.results import update_alerts
 from dewcode.quota.service import get_quota
+from dewcode.subscriptions.entitlements import get_entitlement
 
 
 def create_anonymous_user(session: Session) -> UUID:
@@ -28,6 +29,7 @@ def get_account(session: Session, user_id: UUID) -> AccountRead:
         is_apple_linked=user.is_apple_linked,
         plan=user.plan,
         premium_expires_at=user.premium_expires_at,
+        entitlement=get_entitlement(session, user),
         profile=Profile.model_validate(user.profile),
         quota=get_quota(session, user),
     )
@@ -43,5 +45,8 @@ def update_profile(session: Session, user_id: UUID, profile: Profile) -> Profile
     return profile
 
 
-def delete_account(session: Session, user_id: UUID) -> None:
-    session.delete(lock_user(session, user_id))
+def delete_account(session: Session, user_id: UUID) -> bytes | None:
+    """Delete every row of the user, and return their encrypted Apple token if they had one."""
+    user = lock_user(session, user_id)
+    session.delete(user)
+    return user.encrypted_apple_token

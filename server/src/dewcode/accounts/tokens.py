@@ -5,10 +5,15 @@ from uuid import UUID
 import jwt
 from pydantic import SecretStr
 
+from dewcode.accounts.schemas import SessionRead
 from dewcode.errors import ApiError, ErrorCode
 from dewcode.settings import ApiSettings
 
 ALGORITHM = "HS256"
+
+
+def create_session(settings: ApiSettings, user_id: UUID) -> SessionRead:
+    return SessionRead(user_id=user_id, token=create_token(settings, user_id))
 
 
 def create_token(settings: ApiSettings, user_id: UUID) -> str:
@@ -17,7 +22,7 @@ def create_token(settings: ApiSettings, user_id: UUID) -> str:
 
 def verify_token(settings: ApiSettings, token: str) -> UUID:
     """Return the user id of a `token` that the current or a previous secret signed."""
-    for secret in [settings.session_secret, *settings.previous_session_secrets]:
+    for secret in settings.accepted_secrets:
         try:
             claims = jwt.decode(token, _create_key(secret), algorithms=[ALGORITHM])
         except jwt.InvalidTokenError:

@@ -6,6 +6,7 @@ order prevents deadlocks, and no transaction acts on a stale profile or quota.
 
 from uuid import UUID
 
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
 from dewcode.accounts.models import User
@@ -23,6 +24,30 @@ def lock_user(session: Session, user_id: UUID) -> User:
 def lock_user_if_exists(session: Session, user_id: UUID) -> User | None:
     # `key_share` renders FOR NO KEY UPDATE, which does not block foreign key checks.
     return session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+
+
+def lock_owners(
+    session: Session, owner_id_query: Select[UUID], caller_id: UUID | None = None
+) -> list[User]:
+    """Lock the users of `owner_id_query` and `caller_id` in id order; return those that exist."""
+    caller_ids = {caller_id} if caller_id else set()
+    while True:
+        with session.begin_nested() as savepoint:
+            user_ids = caller_ids.union(session.scalars(owner_id_query))
+            users = [lock_user_if_exists(session, user_id) for user_id in sorted(user_ids)]
+            if user_ids.issuperset(session.scalars(owner_id_query)):
+                return [user for user in users if user]
+            # An owner changed during the wait. Releasing the locks preserves the id order.
+            savepoint.rollback()
+
+
+def lock_external_id(session: Session, namespace: str, external_id: str) -> None:
+    """Serialize the claims to an address, Apple ID or subscription, which may have no row yet.
+
+    A transaction takes at most one such lock, before it locks any user.
+    """
+    lock_key = func.hashtextextended(f"{namespace}:{external_id}", 0)
+    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 
 
 def _require_user(user: User | None) -> User:

@@ -5,6 +5,7 @@ from typing import Annotated
 
 from fastapi import Depends, Header, Request
 
+from dewcode.adapters import Adapters
 from dewcode.api.rate_limiter import RateLimiter
 from dewcode.catalogue.index_cache import CatalogueIndexCache
 from dewcode.database import SessionFactory
@@ -18,6 +19,7 @@ MAX_IDEMPOTENCY_KEY_LENGTH = 200
 @dataclass(frozen=True)
 class AppContext:
     settings: ApiSettings
+    adapters: Adapters
     session_factory: SessionFactory
     rate_limiter: RateLimiter
     search_cache: CatalogueIndexCache[IngredientSearch]
