@@ -9,9 +9,10 @@ from typing import NamedTuple
 from rapidfuzz import fuzz
 from rapidfuzz.distance import Levenshtein
 
-from dewcode.matching.label_text import Boundary, LabelText
+from dewcode.matching.label_text import LabelText
 from dewcode.matching.name_index import NameIndex
 from dewcode.matching.names import Name
+from dewcode.matching.punctuation import Boundary
 from dewcode.matching.spelling import (
     MIN_CORRECTABLE_LENGTH,
     SIMILAR_PAIR_COST,
@@ -77,7 +78,7 @@ def find_candidates(label: LabelText, name_index: NameIndex) -> list[Candidate]:
         for start, end in _generate_windows(view, settled_indexes)
     }
     for view, start, end in windows.values():
-        for name in name_index.find_similar_names(view.key[start:end], NAMES_PER_WINDOW):
+        for name in name_index.find_contained_names(view.key[start:end], NAMES_PER_WINDOW):
             candidates += _find_misspelled(view, start, end, name, name_index)
     return list(dict.fromkeys(candidates))
 
@@ -85,8 +86,10 @@ def find_candidates(label: LabelText, name_index: NameIndex) -> list[Candidate]:
 def _create_views(label: LabelText) -> list[KeyView]:
     """Return the whole key, and the key without notes: "Zea Mays (Corn) Oil" needs the latter."""
     views = [KeyView(label, label.key, range(len(label.key)))]
-    if any(label.is_in_note):
-        indexes = [index for index, is_in_note in enumerate(label.is_in_note) if not is_in_note]
+    if any(label.is_skippable):
+        indexes = [
+            index for index, is_skippable in enumerate(label.is_skippable) if not is_skippable
+        ]
         views.append(KeyView(label, "".join(label.key[index] for index in indexes), indexes))
     return views
 

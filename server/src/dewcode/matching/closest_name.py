@@ -8,26 +8,39 @@ from dewcode.matching.name_index import NameIndex
 from dewcode.matching.names import Name
 from dewcode.matching.normalization import measure_key
 
-CANDIDATE_COUNT = 60
+CANDIDATE_COUNT = 40
 MIN_KEY_LENGTH = 5
 # Scores run from 0 to 100. The partial score allows a cut name; the whole score limits the cut.
-MIN_PARTIAL_SCORE = 80
-MIN_WHOLE_SCORE = 55
-FREQUENCY_WEIGHT = 1.5
+MIN_PARTIAL_SCORE = 78
+MIN_WHOLE_SCORE = 50
+MIN_STEM_SCORE = 70
+FREQUENCY_WEIGHT = 2.5
+# Text that begins or ends more names than this, such as "Sodium", points to none of them.
+MAX_COMPLETION_COUNT = 100
 
 
 def find_closest_ingredient_id(key: str, name_index: NameIndex) -> str | None:
-    if measure_key(key) < MIN_KEY_LENGTH:
+    if (
+        measure_key(key) < MIN_KEY_LENGTH
+        or name_index.measure_completions(key).name_count > MAX_COMPLETION_COUNT
+    ):
         return None
-    similar_names = [
-        name
-        for name in name_index.find_containing_names(key, CANDIDATE_COUNT)
-        if name.ingredient_id
-        and fuzz.ratio(key, name.key) >= MIN_WHOLE_SCORE
-        and fuzz.partial_ratio(key, name.key) >= MIN_PARTIAL_SCORE
-    ]
+    candidates = name_index.find_containing_names(
+        key, CANDIDATE_COUNT
+    ) + name_index.find_contained_names(key, CANDIDATE_COUNT)
+    similar_names = [name for name in candidates if _is_similar(key, name, name_index)]
     closest_name = max(similar_names, key=lambda name: _score_name(key, name), default=None)
     return closest_name.ingredient_id if closest_name else None
+
+
+def _is_similar(key: str, name: Name, name_index: NameIndex) -> bool:
+    return (
+        name.ingredient_id is not None
+        and measure_key(name.key) >= MIN_KEY_LENGTH
+        and fuzz.ratio(key, name.key) >= MIN_WHOLE_SCORE
+        and max(fuzz.ratio(key, name.key), fuzz.partial_ratio(key, name.key)) >= MIN_PARTIAL_SCORE
+        and fuzz.partial_ratio(key, name.key[: name_index.measure_stem(name.key)]) >= MIN_STEM_SCORE
+    )
 
 
 def _score_name(key: str, name: Name) -> float:

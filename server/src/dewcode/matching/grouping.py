@@ -3,11 +3,13 @@
 from itertools import groupby
 
 from dewcode.matching.keywords import Role
-from dewcode.matching.label_text import Boundary, LabelText
+from dewcode.matching.label_text import LabelText
 from dewcode.matching.name_index import NameIndex
-from dewcode.matching.notes import remove_notes, remove_synonyms
+from dewcode.matching.notes import remove_notes
 from dewcode.matching.partial_names import reject_partial_names
+from dewcode.matching.punctuation import Boundary
 from dewcode.matching.segments import Segment, split_segments
+from dewcode.matching.synonyms import remove_synonyms
 
 NAME_ROLES = (Role.INGREDIENT, Role.UNKNOWN, Role.QUALIFIER)
 
@@ -21,7 +23,7 @@ def group_segments(
         for is_name, group in groupby(chunk, key=lambda segment: segment.role in NAME_ROLES):
             if is_name:
                 parts = reject_partial_names(label, list(group), name_index)
-                grouped_segments += _join_unknown(remove_synonyms(label, parts))
+                grouped_segments += remove_synonyms(label, _join_unknown(parts))
             else:
                 grouped_segments += [part for part in group if part.role is not Role.CONJUNCTION]
     return grouped_segments

@@ -23,11 +23,13 @@ def _split_phrases(text: str) -> tuple[str, ...]:
     return tuple(phrase.strip() for phrase in text.split(","))
 
 
+SECOND_SECTION_HEADINGS = ("inactive ingredients", "other ingredients", "non-medicinal ingredients")
+
 KEYWORDS = {
-    Role.HEADING: _split_phrases(
+    Role.HEADING: SECOND_SECTION_HEADINGS
+    + _split_phrases(
         """ingredients, ingredient, ingredient list, ingredients list, list of ingredients,
-        full ingredients, active ingredients, active ingredient, inactive ingredients,
-        other ingredients, medicinal ingredients, non-medicinal ingredients, INCI, CTFA,
+        full ingredients, active ingredients, active ingredient, medicinal ingredients, INCI, CTFA,
         composition, ingredientes, ingredienti, ingrediënten, ingredienser, ingrediente,
         composición, composição, composizione, Inhaltsstoffe, Bestandteile, Zutaten,
         Zusammensetzung, samenstelling, ainesosat, składniki, skład, složení, zloženie,
@@ -58,7 +60,7 @@ KEYWORDS = {
         filtered, virgin, extra virgin, cold pressed, unrefined, refined, raw, wildcrafted,
         fair trade, vegetable, vegan, non-GMO, nano, non-nano, micronized, USP, solution,
         anhydrous, monohydrate, dihydrate, heptahydrate, active, inactive, purpose, sunscreen,
-        acne treatment, skin protectant, antiperspirant, antidandruff"""
+        acne treatment, skin protectant, antiperspirant, antidandruff, contains"""
     ),
     Role.CONJUNCTION: _split_phrases("and, or, et, und"),
 }
@@ -72,7 +74,7 @@ COMPOUND_WORDS = _split_phrases(
 PROSE_WORDS = frozenset(
     _split_phrases(
         """the, to, for, with, your, you, our, is, are, it, its, this, that, these, in, on, of, by,
-        from, if, not, as, be, use, apply, avoid, keep, rinse, helps, help, contains, skin, hair,
+        from, if, not, as, be, use, apply, avoid, keep, rinse, helps, help, skin, hair,
         eyes, face, product, products, les, des, du, pour, avec, votre, vous, est, une, sur, dans,
         par, aux, au, peau, cheveux, yeux, der, die, das, mit, für, auf, aus, von, nicht, ist, bei,
         haut, con, para, los, las, por, una, piel, che, pelle, het, een, voor, met, van, huid"""

@@ -1,5 +1,6 @@
 """Stage 2 of an analysis: text to ingredient entries."""
 
+import html
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
@@ -41,7 +42,7 @@ class IngredientMatcher:
 
     def match_typed_text(self, text: str) -> list[LabelEntry]:
         """Match a typed or pasted list, which needs no heading however short it is."""
-        label = parse_label_text(text, is_typed=True)
+        label = parse_label_text(html.unescape(text), is_typed=True)
         return self._finish_entries(read_label(label, self._name_index).entries)
 
     def _finish_entries(self, read_entries: list[ReadEntry]) -> list[LabelEntry]:

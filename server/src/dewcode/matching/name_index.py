@@ -5,18 +5,23 @@ from bisect import bisect_right
 from collections.abc import Iterable, Iterator
 
 import numpy as np
+from numpy.typing import NDArray
 from rapidfuzz import fuzz
 from rapidfuzz.distance import Prefix
 
-from dewcode.matching.affix_index import AffixIndex
+from dewcode.matching.affix_index import AffixIndex, Extensions
 from dewcode.matching.names import Name
 from dewcode.matching.normalization import build_key, measure_key
 from dewcode.matching.trigram_index import TrigramIndex
 
 WORD = re.compile(r"[A-Za-z]{3,}")
 MIN_SHARED_TRIGRAM_RATIO = 0.55
+MIN_FRAGMENT_TRIGRAM_RATIO = 0.3
 # Added to a name's ratio per unit of log frequency, so that frequent names survive more damage.
 FREQUENCY_RATIO_BONUS = 0.05
+# A stem is a name without the ending that it shares with this many others.
+MIN_GENERIC_SUFFIX_COUNT = 50
+MIN_GENERIC_SUFFIX_LENGTH = 5
 
 
 class NameIndex:
@@ -66,18 +71,39 @@ class NameIndex:
             else:
                 prefix = prefix[: Prefix.similarity(prefix, preceding_key)]
 
-    def find_similar_names(self, key: str, limit: int) -> list[Name]:
+    def find_contained_names(self, key: str, limit: int) -> list[Name]:
         """Return the `limit` names most likely to occur, misspelled, somewhere in `key`."""
         shared_counts = self._trigrams.count_shared_trigrams(key)
         indexes = np.flatnonzero(shared_counts >= self._min_shared_counts)
         ratios = shared_counts[indexes] / self._trigrams.trigram_counts[indexes]
-        order = np.argsort(-(ratios + self._ratio_bonuses[indexes]), kind="stable")
-        return [self._names_by_key[self._keys[index]] for index in indexes[order[:limit]]]
+        return self._rank_names(indexes, ratios, limit)
 
     def find_containing_names(self, key: str, limit: int) -> list[Name]:
         """Return the `limit` names most likely to contain `key`, which may be a fragment."""
-        shared_counts = self._trigrams.count_shared_trigrams(key)
-        indexes = np.flatnonzero(shared_counts > shared_counts.max() // 2)
-        scores = shared_counts[indexes] / measure_key(key) + self._ratio_bonuses[indexes]
-        order = np.argsort(-scores, kind="stable")
+        trigram_count = measure_key(key)
+        shared_counts = np.minimum(self._trigrams.count_shared_trigrams(key), trigram_count)
+        indexes = np.flatnonzero(shared_counts > MIN_FRAGMENT_TRIGRAM_RATIO * trigram_count)
+        return self._rank_names(indexes, shared_counts[indexes] / trigram_count, limit)
+
+    def measure_completions(self, key: str) -> Extensions:
+        """Measure the longer names that begin or end with `key`."""
+        following, preceding = (
+            self.prefixes.measure_extensions(key),
+            self.suffixes.measure_extensions(key),
+        )
+        return Extensions(
+            following.name_count + preceding.name_count,
+            following.total_frequency + preceding.total_frequency,
+        )
+
+    def measure_stem(self, key: str) -> int:
+        """The stem "Rose" is all that tells "Rose Extract" from thousands of other extracts."""
+        stem_length = len(key) - self.suffixes.measure_common_affix(key, MIN_GENERIC_SUFFIX_COUNT)
+        is_generic = measure_key(key[stem_length:]) >= MIN_GENERIC_SUFFIX_LENGTH
+        return stem_length if is_generic else len(key)
+
+    def _rank_names(
+        self, indexes: NDArray[np.intp], ratios: NDArray[np.float64], limit: int
+    ) -> list[Name]:
+        order = np.argsort(-(ratios + self._ratio_bonuses[indexes]), kind="stable")
         return [self._names_by_key[self._keys[index]] for index in indexes[order[:limit]]]

@@ -1,80 +1,57 @@
-"""Removes bracketed notes and slash-joined synonyms, so that an entry counts once."""
+"""Removes bracketed notes such as "(plant origin)", but keeps the ingredients they declare."""
 
-from itertools import groupby
+from itertools import groupby, pairwise
 
-from dewcode.matching.keywords import COMPOUND_WORDS, HEADING_ROLES, Role
-from dewcode.matching.label_text import Boundary, LabelText
-from dewcode.matching.normalization import build_key
+from dewcode.matching.keywords import HEADING_ROLES, Role
+from dewcode.matching.label_text import LabelText
+from dewcode.matching.punctuation import Boundary
 from dewcode.matching.segments import Segment
-
-# Slashes that join more ingredients than this separate a list, not synonyms.
-MAX_SYNONYM_INGREDIENT_COUNT = 2
-COMPOUND_KEYS = tuple(map(build_key, COMPOUND_WORDS))
 
 
 def remove_notes(label: LabelText, segments: list[Segment]) -> list[Segment]:
-    """Drop "(plant origin)" and "(Vitamin E)", but keep the ingredients that brackets declare."""
+    common_names = {
+        left for left, right in pairwise(segments) if _is_common_name(label, left, right)
+    }
     kept_segments: list[Segment] = []
     for is_note, group in groupby(segments, key=lambda segment: _is_note(label, segment)):
-        parts = list(group)
-        if not is_note or not kept_segments or _is_declaration(label, parts):
-            kept_segments += parts
-            continue
-        explains_ingredient = kept_segments[-1].role is Role.INGREDIENT
-        kept_segments += [
-            part
-            for part in parts
-            if part.role is Role.CONJUNCTION
-            or (part.ingredient_id and not explains_ingredient)
-            or (part.is_inci_name and len(parts) == 1)
-        ]
+        parts = [part for part in group if part not in common_names]
+        if is_note and kept_segments and not _holds_list(parts):
+            parts = [part for part in parts if _is_declared(label, part, kept_segments[-1])]
+        kept_segments += parts
     return kept_segments
-
-
-def remove_synonyms(label: LabelText, segments: list[Segment]) -> list[Segment]:
-    """Reduce "Cera Alba/Beeswax/Cire d'abeille" to its ingredient."""
-    slash_count = sum(label.boundaries[part.start] is Boundary.SLASH for part in segments[1:])
-    if slash_count == 0:
-        return segments
-    last_segment = segments[-1]
-    if last_segment.role is Role.UNKNOWN and is_compound_name(label, last_segment):
-        return [Segment(segments[0].start, last_segment.end, Role.UNKNOWN)]
-    ingredients = [segment for segment in segments if segment.ingredient_id]
-    ingredient_count = len({segment.ingredient_id for segment in ingredients})
-    is_list = ingredient_count > MAX_SYNONYM_INGREDIENT_COUNT or (
-        min(ingredient_count, slash_count) > 1
-        and label.boundaries[last_segment.end] > Boundary.SEPARATOR
-    )
-    if is_list or not ingredients:
-        return segments
-    first, *others = ingredients
-    return [first, *(other for other in others if not _is_synonym(label, other, first))]
-
-
-def is_compound_name(label: LabelText, segment: Segment) -> bool:
-    """Return whether slashes in the name join the raw materials of one ingredient."""
-    key = label.key[segment.start : segment.end]
-    return any(compound_key in key for compound_key in COMPOUND_KEYS)
-
-
-def _is_synonym(label: LabelText, segment: Segment, first_segment: Segment) -> bool:
-    """An INCI name is another ingredient, unless it shortens the first: "Faex Extract/Faex"."""
-    is_short_form = f"{first_segment.ingredient_id}".startswith(f"{segment.ingredient_id}-")
-    return label.boundaries[segment.start] is Boundary.SLASH and (
-        is_short_form or not segment.is_inci_name
-    )
 
 
 def _is_note(label: LabelText, segment: Segment) -> bool:
     return all(label.is_in_note[segment.start : segment.end])
 
 
-def _is_declaration(label: LabelText, parts: list[Segment]) -> bool:
-    is_own_entry = (
-        min(label.boundaries[parts[0].start], label.boundaries[parts[-1].end]) is Boundary.SEPARATOR
-    )
+def _is_common_name(label: LabelText, segment: Segment, next_segment: Segment) -> bool:
+    """Return whether `segment` is the "Shea" of "Shea (Butyrospermum Parkii) Butter"."""
     return (
-        (is_own_entry and len(parts) == 1)
-        or any(part.role in HEADING_ROLES for part in parts)
-        or len({part.ingredient_id for part in parts} - {None}) > 1
+        segment.role is Role.UNKNOWN
+        and label.boundaries[segment.end] is Boundary.BRACKET
+        and label.is_in_note[next_segment.start]
+        and not label.is_in_note[next_segment.end - 1]
     )
+
+
+def _holds_list(parts: list[Segment]) -> bool:
+    ingredient_ids = {part.ingredient_id for part in parts} - {None}
+    return len(ingredient_ids) > 1 or any(part.role in HEADING_ROLES for part in parts)
+
+
+def _is_declared(label: LabelText, part: Segment, annotated_segment: Segment) -> bool:
+    edges = (label.boundaries[part.start], label.boundaries[part.end])
+    if min(edges) < Boundary.SLASH:
+        return False
+    if part.role is Role.CONJUNCTION or (
+        label.has_separator(part.start) and label.has_separator(part.end)
+    ):
+        return True
+    if part.role is not Role.INGREDIENT:
+        return False
+    # "(Coconut Oil)" after an ingredient explains it; an exact INCI name is one of its own.
+    is_explanation = annotated_segment.role is not Role.UNKNOWN and not label.has_separator(
+        part.start
+    )
+    return not is_explanation or (part.is_inci_name and not part.edit_cost)

@@ -4,10 +4,11 @@ from itertools import pairwise
 
 from dewcode.matching.affix_index import AffixIndex
 from dewcode.matching.keywords import Role
-from dewcode.matching.label_text import Boundary, LabelText
+from dewcode.matching.label_text import LabelText
 from dewcode.matching.name_index import NameIndex
 from dewcode.matching.names import Name
 from dewcode.matching.normalization import UNREADABLE_CHARACTER, measure_key
+from dewcode.matching.punctuation import Boundary
 from dewcode.matching.segments import Segment
 
 # The length of a stray mark that OCR reads beside a name, by their boundary.
@@ -62,14 +63,17 @@ def _is_name_with_fragment(
     # Within a word, only an exact name is evidence of a lost separator.
     if boundary is Boundary.NONE and match.edit_cost:
         return True
-    if _is_stray_mark(label, fragment, boundary):
-        return (
-            match_affixes.measure_extensions(label.key[left.start : right.end]).total_frequency > 0
-        )
-    if match.role is Role.QUALIFIER:
-        return True
     fragment_key = label.key[fragment.start : fragment.end]
     is_usually_extended = _calculate_extension_odds(match.name, match_affixes) > 1
+    if _is_stray_mark(label, fragment, boundary):
+        joined_key = label.key[left.start : right.end]
+        is_cut = (
+            boundary is Boundary.LINE and is_usually_extended and not label.is_digit(fragment.start)
+        )
+        return is_cut or match_affixes.measure_extensions(joined_key).total_frequency > 0
+    if match.role is Role.QUALIFIER:
+        return True
+    # A separator is often lost here, so the more frequent reading wins.
     if boundary is Boundary.LINE or UNREADABLE_CHARACTER in fragment_key:
         return is_usually_extended
     is_affix = fragment_affixes.measure_extensions(fragment_key).name_count >= MIN_AFFIX_NAME_COUNT

@@ -11,6 +11,7 @@ from dewcode.matching.list_location import locate_list
 from dewcode.matching.name_index import NameIndex
 from dewcode.matching.normalization import build_key
 from dewcode.matching.prose import mark_prose
+from dewcode.matching.runs import split_runs
 from dewcode.matching.segmentation import segment_label
 from dewcode.matching.segments import Segment
 from dewcode.matching.unknown_text import replace_unreadable, split_unknown_text
@@ -49,9 +50,10 @@ def read_label(
     """With `is_continuation`, a few names are enough: another photo shows that there is a list."""
     segments = mark_prose(label, resolve_colorants(segment_label(label, name_index)))
     segments = group_segments(label, segments, name_index)
+    runs = split_runs(label, segments, name_index)
     entries = [
         entry
-        for segment, may_contain in locate_list(label, segments, is_continuation=is_continuation)
+        for segment, may_contain in locate_list(label, runs, is_continuation=is_continuation)
         for entry in _create_entries(label, segment, may_contain=may_contain)
     ]
     return Reading(entries, label.key, any(segment.role is Role.HEADING for segment in segments))

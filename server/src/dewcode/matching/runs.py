@@ -4,8 +4,11 @@ from dataclasses import dataclass, field
 from itertools import pairwise
 from statistics import median_low
 
+from dewcode.matching.closest_name import find_closest_ingredient_id
 from dewcode.matching.keywords import HEADING_ROLES, Role
-from dewcode.matching.label_text import Boundary, LabelText
+from dewcode.matching.label_text import LabelText
+from dewcode.matching.name_index import NameIndex
+from dewcode.matching.punctuation import Boundary
 from dewcode.matching.segments import Segment, get_boundary_between
 
 ENTRY_ROLES = (Role.INGREDIENT, Role.UNKNOWN)
@@ -31,7 +34,7 @@ class Run:
         return any(segment.role is role for segment in self.preamble)
 
 
-def split_runs(label: LabelText, segments: list[Segment]) -> list[Run]:
+def split_runs(label: LabelText, segments: list[Segment], name_index: NameIndex) -> list[Run]:
     list_boundary = _find_list_boundary(label, segments)
     runs: list[Run] = []
     preamble: list[Segment] = []
@@ -41,7 +44,9 @@ def split_runs(label: LabelText, segments: list[Segment]) -> list[Run]:
         elif preamble and _translates_heading(label, preamble[-1], segment):
             preamble.append(segment.convert_to(preamble[-1].role))
         elif (
-            preamble or not runs or _ends_run(label, runs[-1].segments[-1], segment, list_boundary)
+            preamble
+            or not runs
+            or _ends_run(label, runs[-1].segments[-1], segment, list_boundary, name_index)
         ):
             runs.append(Run(preamble, [segment]))
             preamble = []
@@ -70,7 +75,14 @@ def _translates_heading(label: LabelText, heading: Segment, segment: Segment) ->
     )
 
 
-def _ends_run(label: LabelText, left: Segment, right: Segment, list_boundary: Boundary) -> bool:
+def _ends_run(
+    label: LabelText, left: Segment, right: Segment, list_boundary: Boundary, name_index: NameIndex
+) -> bool:
     boundary = get_boundary_between(label, left, right)
-    is_misread_comma = boundary is Boundary.SENTENCE and left.role is right.role is Role.INGREDIENT
-    return boundary > list_boundary and not is_misread_comma
+    if boundary is Boundary.SENTENCE and left.ingredient_id:
+        # Before another name, even a garbled one, a full stop is a misread comma.
+        is_footnote = "*" in label.get_punctuation(right.start)
+        key = label.key[right.start : right.end]
+        if right.ingredient_id or (not is_footnote and find_closest_ingredient_id(key, name_index)):
+            return False
+    return boundary > list_boundary

@@ -2,12 +2,14 @@
 
 import math
 from collections import defaultdict
+from itertools import pairwise
 
 from dewcode.matching.candidates import Candidate, find_candidates
 from dewcode.matching.keywords import Role
-from dewcode.matching.label_text import Boundary, LabelText
+from dewcode.matching.label_text import LabelText
 from dewcode.matching.name_index import NameIndex
-from dewcode.matching.normalization import MAY_CONTAIN_SIGN, measure_key
+from dewcode.matching.normalization import measure_key
+from dewcode.matching.punctuation import Boundary
 from dewcode.matching.segments import Segment
 
 # A candidate gains one point for each character that it explains. Penalties are in that unit.
@@ -27,6 +29,8 @@ EDGE_PENALTIES = {
 }
 # An exact name of whole words is a match however short it is.
 MIN_WHOLE_WORD_SCORE = 0.1
+# So is a name this frequent that exactly fills a gap: the "BHT" of "PARFUMBHTLIMONENE".
+MIN_GAP_NAME_FREQUENCY = 20
 
 
 def segment_label(label: LabelText, name_index: NameIndex) -> list[Segment]:
@@ -34,11 +38,11 @@ def segment_label(label: LabelText, name_index: NameIndex) -> list[Segment]:
     segments: list[Segment] = []
     position = 0
     for start, end, name, edit_cost in _choose_candidates(label, name_index):
-        segments += _split_unknown_text(label, position, start)
+        segments += _fill_gap(label, position, start, name_index)
         name = name_index.resolve_homograph(name, label.get_printed_text(start, end))
         segments.append(Segment(start, end, name.role, name, edit_cost))
         position = end
-    return segments + _split_unknown_text(label, position, len(label.key))
+    return segments + _fill_gap(label, position, len(label.key), name_index)
 
 
 def _choose_candidates(label: LabelText, name_index: NameIndex) -> list[Candidate]:
@@ -70,12 +74,14 @@ def _choose_candidates(label: LabelText, name_index: NameIndex) -> list[Candidat
 def _score_candidate(label: LabelText, candidate: Candidate) -> float:
     start, end, name, edit_cost = candidate
     edges = (label.boundaries[start], label.boundaries[end])
-    is_whole_words = min(edges) > Boundary.NONE or name.key == MAY_CONTAIN_SIGN
+    is_whole_words = min(edges) > Boundary.NONE
     separator_count = sum(
         boundary >= Boundary.SEPARATOR for boundary in label.boundaries[start + 1 : end]
     )
     separator_count += "/" not in name.text and Boundary.SLASH in label.boundaries[start + 1 : end]
     own_separator_count = name.text.count(",") + name.text.count(".")
+    if separator_count > own_separator_count and not is_whole_words:
+        return -math.inf
     score = (
         measure_key(name.key)
         - EDIT_PENALTY * edit_cost
@@ -88,5 +94,12 @@ def _score_candidate(label: LabelText, candidate: Candidate) -> float:
     return score
 
 
-def _split_unknown_text(label: LabelText, start: int, end: int) -> list[Segment]:
-    return [Segment(*span, Role.UNKNOWN) for span in label.split_span(start, end, Boundary.SLASH)]
+def _fill_gap(label: LabelText, start: int, end: int, name_index: NameIndex) -> list[Segment]:
+    """Return the segments of the text between two chosen candidates."""
+    if start == end:
+        return []
+    name = name_index.get_name(label.key[start:end])
+    if name and name.frequency >= MIN_GAP_NAME_FREQUENCY and name.key.isascii():
+        return [Segment(start, end, name.role, name)]
+    cuts = [index for index in range(start + 1, end) if label.boundaries[index] >= Boundary.SLASH]
+    return [Segment(*span, Role.UNKNOWN) for span in pairwise([start, *cuts, end])]

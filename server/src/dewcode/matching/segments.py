@@ -3,8 +3,9 @@
 from typing import NamedTuple
 
 from dewcode.matching.keywords import Role
-from dewcode.matching.label_text import Boundary, LabelText
+from dewcode.matching.label_text import LabelText
 from dewcode.matching.names import Name
+from dewcode.matching.punctuation import Boundary
 
 
 class Segment(NamedTuple):

@@ -11,7 +11,7 @@ from rapidfuzz.distance import OSA, Editop, Levenshtein
 from dewcode.matching.keywords import HEADING_ROLES, Role
 from dewcode.matching.name_index import NameIndex
 from dewcode.matching.names import Name
-from dewcode.matching.normalization import build_key, measure_key
+from dewcode.matching.normalization import build_key
 
 # Key characters that OCR or a typist exchanges. In a key, "l" also stands for "i" and "1".
 SIMILAR_LETTERS = "lt lj lf lr ft fe fp cg ce co eo ae ao od oq og gq uv vy un nm nh hb mh rn sz ly"
@@ -29,9 +29,6 @@ HEADING_EDIT_RATIO = 0.25
 MAX_WORD_EDIT_RATIO = 0.5
 # The letters of "Vitamin A" and "Ceramide NP" identify like a number.
 SHORT_WORD_MAX_COSTS = {1: 0.0, 2: SIMILAR_PAIR_COST}
-# A stem is a name without the ending that it shares with this many others.
-MIN_GENERIC_SUFFIX_COUNT = 50
-MIN_GENERIC_SUFFIX_LENGTH = 5
 # Edits may be this many times as dense in the stem as in the whole name.
 STEM_TOLERANCE = 1.3
 # With a stem this long, one edit may replace a valid word: "Caprylic/Capric Triglycerides".
@@ -71,7 +68,7 @@ def calculate_edit_cost(name: Name, span: PrintedSpan, name_index: NameIndex) ->
     # Two swapped letters are two Levenshtein edits but one mistake.
     swap_count = Levenshtein.distance(name.key, span.key) - OSA.distance(name.key, span.key)
     total_cost = max(sum(costs) - swap_count, SIMILAR_PAIR_COST)
-    stem_length = _measure_stem(name, name_index)
+    stem_length = name_index.measure_stem(name.key)
     max_stem_cost = STEM_TOLERANCE * _get_edit_ratio(name, is_typed=span.is_typed) * stem_length
     is_minor_slip = total_cost <= 1 and stem_length >= MIN_SLIP_STEM_LENGTH and name.frequency > 0
     is_another_name = (
@@ -96,27 +93,15 @@ def _list_character_costs(name: Name, span: PrintedSpan) -> list[float]:
     return costs
 
 
-def _measure_stem(name: Name, name_index: NameIndex) -> int:
-    """The stem "Rose" is all that tells "Rose Extract" from thousands of other extracts."""
-    suffix_length = name_index.suffixes.measure_common_affix(name.key, MIN_GENERIC_SUFFIX_COUNT)
-    stem_length = len(name.key) - suffix_length
-    is_generic = measure_key(name.key[stem_length:]) >= MIN_GENERIC_SUFFIX_LENGTH
-    return stem_length if is_generic else len(name.key)
-
-
 def _replaces_valid_word(name: Name, span: PrintedSpan, name_index: NameIndex) -> bool:
     return any(key in name_index.word_keys and key not in name.key for key in span.word_keys)
 
 
 def _is_cut_from_other_name(name: Name, span_key: str, name_index: NameIndex) -> bool:
     """Return whether the span is rather part of a name, as "Sodium Laure" and "Tocopheryl" are."""
-    completions = (
-        name_index.prefixes.measure_extensions(span_key).weight
-        + name_index.suffixes.measure_extensions(span_key).weight
-    )
     own_weight = 1 + name.frequency
     is_own_part = name.key.startswith(span_key) or name.key.endswith(span_key)
-    other_weight = completions - is_own_part * own_weight
+    other_weight = name_index.measure_completions(span_key).weight - is_own_part * own_weight
     return name.role is Role.INGREDIENT and other_weight > MAX_OTHER_COMPLETION_RATIO * own_weight
 
 

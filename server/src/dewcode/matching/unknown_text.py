@@ -3,10 +3,11 @@
 import re
 from itertools import pairwise
 
-from dewcode.matching.label_text import Boundary, LabelText
+from dewcode.matching.label_text import LabelText
 from dewcode.matching.normalization import UNREADABLE_CHARACTER, measure_key
-from dewcode.matching.notes import is_compound_name
+from dewcode.matching.punctuation import Boundary
 from dewcode.matching.segments import Segment
+from dewcode.matching.synonyms import is_compound_name
 
 MAX_ENTRY_LENGTH = 60
 MAX_COMPOUND_ENTRY_LENGTH = 200
