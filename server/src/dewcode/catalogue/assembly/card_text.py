@@ -71,31 +71,33 @@ def join_phrases(phrases: Sequence[str]) -> str:
     return f"{', '.join(leading_phrases)} and {last_phrase}" if leading_phrases else last_phrase
 
 
+def compose_function_description(texts: Sequence[FunctionText]) -> FunctionDescription:
+    if not texts:
+        return FunctionDescription(
+            UNKNOWN_FUNCTION_LABEL, UNKNOWN_FUNCTION_TEXT, UNKNOWN_FUNCTION_TEXT
+        )
+    purposes = list(dict.fromkeys(f"to {text.purpose}" for text in texts))
+    introduction = "Its reported uses are" if len(purposes) > 1 else "Its one reported use is"
+    return FunctionDescription(
+        label=texts[0].label,
+        summary=f"An ingredient used {purposes[0]}.",
+        details=f"{introduction} {join_phrases(purposes)}.",
+    )
+
+
 class FunctionDescriber:
     def __init__(self, curated_directory: Path) -> None:
-        self._texts = read_curated_table(
-            curated_directory / FUNCTIONS_FILE, dict[str, FunctionText]
-        )
-        self._ranks = {function: rank for rank, function in enumerate(self._texts)}
+        path = curated_directory / FUNCTIONS_FILE
+        self._texts = read_curated_table(path, dict[str, FunctionText])
+        self._descriptions: dict[tuple[str, ...], FunctionDescription] = {}
 
     def describe_functions(self, ingredient: Ingredient) -> FunctionDescription:
         # Merged rows are left out: the row of a colorant's other name is for its use as a hair dye.
-        functions = self._ranks.keys() & ingredient.rows[0].functions
-        texts = [
-            self._texts[function] for function in sorted(functions, key=self._ranks.__getitem__)
-        ]
-        if not texts:
-            return FunctionDescription(
-                UNKNOWN_FUNCTION_LABEL, UNKNOWN_FUNCTION_TEXT, UNKNOWN_FUNCTION_TEXT
-            )
-        purposes = list(dict.fromkeys(f"to {text.purpose}" for text in texts))
-        return FunctionDescription(
-            label=texts[0].label,
-            summary=f"Used in cosmetics {purposes[0]}.",
-            details=f"Depending on the product, it is there {join_phrases(purposes)}."
-            if len(purposes) > 1
-            else f"Its one reported use is {purposes[0]}.",
-        )
+        functions = ingredient.rows[0].functions
+        if functions not in self._descriptions:
+            texts = [text for function, text in self._texts.items() if function in functions]
+            self._descriptions[functions] = compose_function_description(texts)
+        return self._descriptions[functions]
 
 
 def compose_deep_text(

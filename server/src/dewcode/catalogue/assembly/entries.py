@@ -1,6 +1,6 @@
 """The rules that turn the evidence on one ingredient into its catalogue entry."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from dewcode.catalogue.assembly.card_text import (
@@ -12,7 +12,7 @@ from dewcode.catalogue.assembly.card_text import (
 )
 from dewcode.catalogue.assembly.comedogenicity import ComedogenicRating
 from dewcode.catalogue.assembly.display_names import create_ingredient_id
-from dewcode.catalogue.assembly.groups import Group
+from dewcode.catalogue.assembly.groups import Group, GroupDefinition
 from dewcode.catalogue.assembly.ingredients import Ingredient
 from dewcode.catalogue.assembly.prohibitions import ProhibitionReview
 from dewcode.catalogue.entry import CatalogueEntry, Jurisdiction, SourceFinding
@@ -23,6 +23,7 @@ JURISDICTION_NAMES = {
     Jurisdiction.TAIWAN: "Taiwan",
     Jurisdiction.JAPAN: "Japan",
 }
+EMPTY_DEFINITION = GroupDefinition()
 
 
 @dataclass(slots=True, kw_only=True)
@@ -37,8 +38,13 @@ class Evidence:
     written_card: CardText | None
 
 
-def find_first_text(texts: Iterable[str | None]) -> str | None:
-    return next(filter(None, texts), None)
+def combine_texts(evidence: Evidence) -> GroupDefinition:
+    """Take each field from the written card, or else from the most specific group that has it."""
+    layers = [evidence.written_card, *(group.definition for group in evidence.groups)]
+    combined = EMPTY_DEFINITION
+    for layer in filter(None, reversed(layers)):
+        combined = combined.model_copy(update=layer.model_dump(exclude_unset=True))
+    return combined
 
 
 def rate_risk(evidence: Evidence) -> tuple[RiskLevel, str | None]:
@@ -53,15 +59,6 @@ def rate_risk(evidence: Evidence) -> tuple[RiskLevel, str | None]:
     return RiskLevel.LOW, None
 
 
-def has_limited_data(evidence: Evidence) -> bool:
-    return not evidence.is_assessed and not any(
-        definition.is_well_characterized
-        or definition.sensitizer_reason
-        or definition.risk_level is RiskLevel.HIGH
-        for definition in (group.definition for group in evidence.groups)
-    )
-
-
 def list_citations(evidence: Evidence) -> tuple[str, ...]:
     citations = [review.citation for review in evidence.prohibitions]
     citations += [citation for group in evidence.groups for citation in group.citations]
@@ -69,23 +66,19 @@ def list_citations(evidence: Evidence) -> tuple[str, ...]:
 
 
 def create_entry(ingredient: Ingredient, evidence: Evidence) -> CatalogueEntry:
-    rules = [group.definition for group in evidence.groups]
-    texts = [evidence.written_card, *rules] if evidence.written_card else rules
+    texts = combine_texts(evidence)
     description, comedogenic = evidence.function_description, evidence.comedogenic_rating
     risk_level, risk_reason = rate_risk(evidence)
-    limited_data = has_limited_data(evidence)
-    sensitizer_reason = find_first_text(rule.sensitizer_reason for rule in rules)
-    sensitive_reason = find_first_text(rule.sensitive_reason for rule in rules)
-    common_name = find_first_text(text.common_name for text in texts)
-    deep_text = find_first_text(text.deep_text for text in texts)
+    has_known_effect = risk_level is RiskLevel.HIGH or texts.sensitizer_reason is not None
+    limited_data = not (evidence.is_assessed or has_known_effect or texts.is_well_characterized)
     return CatalogueEntry(
         id=create_ingredient_id(ingredient.inci_name),
         inci_name=ingredient.inci_name,
-        common_name=common_name or derive_common_name(ingredient),
+        common_name=texts.common_name or derive_common_name(ingredient),
         aliases=tuple(ingredient.aliases),
         label_names=tuple(ingredient.label_names),
         frequency=ingredient.frequency,
-        function=find_first_text(text.function for text in texts) or description.label,
+        function=texts.function or description.label,
         family_ids=tuple(group.id for group in evidence.groups if group.definition.family),
         risk_level=risk_level,
         risk_reason=risk_reason,
@@ -93,15 +86,15 @@ def create_entry(ingredient: Ingredient, evidence: Evidence) -> CatalogueEntry:
         prohibited_in=tuple(review.jurisdiction for review in evidence.prohibitions),
         comedogenic=comedogenic.grade if comedogenic else None,
         comedogenic_origin=comedogenic.origin if comedogenic else None,
-        sensitizer_reason=sensitizer_reason,
-        pregnancy_reason=find_first_text(rule.pregnancy_reason for rule in rules),
-        baby_reason=find_first_text(rule.baby_reason for rule in rules),
-        sensitive_reason=sensitive_reason or sensitizer_reason,
+        sensitizer_reason=texts.sensitizer_reason,
+        pregnancy_reason=texts.pregnancy_reason,
+        baby_reason=texts.baby_reason,
+        sensitive_reason=texts.sensitive_reason or texts.sensitizer_reason,
         findings=evidence.findings,
         citations=list_citations(evidence),
-        summary=find_first_text(text.summary for text in texts) or description.summary,
-        deep_text=deep_text
+        summary=texts.summary or description.summary,
+        deep_text=texts.deep_text
         or compose_deep_text(description, evidence.findings, has_limited_data=limited_data),
-        pregnancy_advice=find_first_text(text.pregnancy_advice for text in texts),
-        sensitive_advice=find_first_text(text.sensitive_advice for text in texts),
+        pregnancy_advice=texts.pregnancy_advice,
+        sensitive_advice=texts.sensitive_advice,
     )

@@ -74,6 +74,14 @@ def add_botanical_names(index: IngredientIndex, facts: SourceFacts) -> None:
     )
 
 
+def list_essential_oil_names(index: IngredientIndex) -> Iterator[CandidateName]:
+    for ingredient in index.ingredients:
+        if ingredient.frequency and any(row.is_volatile_oil for row in ingredient.rows):
+            for name in (ingredient.inci_name, *ingredient.aliases, *ingredient.label_names):
+                if name.endswith(" Oil") and "Essential" not in name:
+                    yield ingredient, f"{name.removesuffix(' Oil')} Essential Oil"
+
+
 def add_translations(index: IngredientIndex, facts: SourceFacts) -> None:
     names, synonyms = [], []
     for translation in facts.chinese_names + facts.korean_names:
@@ -96,4 +104,5 @@ def add_label_names(index: IngredientIndex, facts: SourceFacts, curated_director
         index.add_curated_names(read_curated_table(path, NameTable), path.name, is_alias=False)
     add_unambiguous_names(index, list_drug_names(index))
     add_botanical_names(index, facts)
+    add_unambiguous_names(index, list_essential_oil_names(index))
     add_translations(index, facts)
