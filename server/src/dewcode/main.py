@@ -91,4 +91,4 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 def serve_app(app: FastAPI, host: str, port: int) -> None:
     # The access log would record query strings, which hold product names and label text.
-    uvicorn.run(app, host=host, port=port, access_log=False)
+    uvicorn.run(app, host=host, port=port, workers=1, access_log=False)

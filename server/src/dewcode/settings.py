@@ -9,12 +9,13 @@ from pydantic import (
     EmailStr,
     Field,
     FilePath,
+    Json,
     PositiveInt,
     SecretStr,
     ValidationError,
     model_validator,
 )
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from dewcode.errors import ConfigurationError
 
@@ -36,7 +37,10 @@ class WorkerSettings(DatabaseSettings):
 
 class ApiSettings(DatabaseSettings):
     session_secret: SigningSecret
-    previous_session_secrets: list[SigningSecret] = []
+    # `NoDecode` leaves parsing to validation, whose errors name the setting.
+    previous_session_secrets: Annotated[Json[list[SigningSecret]], NoDecode] = Field(
+        default=[], validate_default=False
+    )
     rate_limit_storage_url: str = "memory://"
     signups_per_hour: PositiveInt = 60
     ios_bundle_id: str = "app.dewcode"

@@ -1,8 +1,5 @@
-from pydantic import SecretStr
-
+from tests.support.application import rotate_secret
 from tests.support.replies import read_error
-
-NEW_SECRET = "rotated-secret-" * 3
 
 
 def test_new_account_is_anonymous_and_free(user):
@@ -15,15 +12,14 @@ def test_request_without_token_returns_401(client):
     assert read_error(client.get("/account")) == (401, "unauthorized")
 
 
-def test_token_signed_with_unknown_secret_returns_401(user, settings, monkeypatch):
-    monkeypatch.setattr(settings, "session_secret", SecretStr(NEW_SECRET))
+def test_token_signed_with_unknown_secret_returns_401(app, user):
+    rotate_secret(app, keep_previous=False)
 
     assert read_error(user.get("/account")) == (401, "unauthorized")
 
 
-def test_token_stays_valid_after_secret_rotation(user, settings, monkeypatch):
-    monkeypatch.setattr(settings, "previous_session_secrets", [settings.session_secret])
-    monkeypatch.setattr(settings, "session_secret", SecretStr(NEW_SECRET))
+def test_token_stays_valid_after_secret_rotation(app, user):
+    rotate_secret(app)
 
     assert user.get_account()["id"] == user.id
 

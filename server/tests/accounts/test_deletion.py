@@ -19,7 +19,12 @@ def test_deleted_users_token_returns_401(user):
     assert read_error(user.get("/analyses")) == (401, "unauthorized")
 
 
-def test_deletion_removes_every_row_of_the_user(user, session_factory):
+def test_deletion_removes_every_row_of_the_user(
+    user, session_factory, mail_server, apple_id, app_store
+):
+    mail_server.receive_code(user)
+    apple_id.authorize_user(user)
+    app_store.subscribe_user(user)
     user.analyze_text()
     user.submit_photo()
     user.add_to_blacklist(ingredientId="parfum")

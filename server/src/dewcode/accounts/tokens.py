@@ -13,11 +13,8 @@ ALGORITHM = "HS256"
 
 
 def create_session(settings: ApiSettings, user_id: UUID) -> SessionRead:
-    return SessionRead(user_id=user_id, token=create_token(settings, user_id))
-
-
-def create_token(settings: ApiSettings, user_id: UUID) -> str:
-    return jwt.encode({"sub": str(user_id)}, _create_key(settings.session_secret), ALGORITHM)
+    token = jwt.encode({"sub": str(user_id)}, _create_key(settings.session_secret), ALGORITHM)
+    return SessionRead(user_id=user_id, token=token)
 
 
 def verify_token(settings: ApiSettings, token: str) -> UUID:
