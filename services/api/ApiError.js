@@ -1,0 +1,11 @@
+/** The code of a request that got no reply from the API, in time or at all. */
+export const SERVER_UNREACHABLE = 'server_unreachable';
+
+export class ApiError extends Error {
+  /** @param {import('./schema').ErrorCode | 'server_unreachable'} code */
+  constructor(code, detail, options) {
+    super(`${code}: ${detail}`, options);
+    this.name = 'ApiError';
+    this.code = code;
+  }
+}

@@ -1,0 +1,31 @@
+/**
+ * Stores each ingredient once for the whole page, because products share most of theirs.
+ *
+ * @param {import('../api/schema').AnalysisPage} page
+ */
+export function packHistoryPage(page) {
+  const matchedEntries = page.items
+    .flatMap((analysis) => analysis.ingredients)
+    .filter((entry) => entry.matched);
+  return {
+    page: mapEntries(page, ({ ingredient, ...entry }) => entry),
+    ingredientsById: Object.fromEntries(
+      matchedEntries.map((entry) => [entry.ingredientId, entry.ingredient]),
+    ),
+  };
+}
+
+export function unpackHistoryPage({ page, ingredientsById }) {
+  return mapEntries(page, (entry) => ({
+    ...entry,
+    ingredient: entry.matched ? ingredientsById[entry.ingredientId] : null,
+  }));
+}
+
+function mapEntries(page, mapEntry) {
+  const items = page.items.map((analysis) => ({
+    ...analysis,
+    ingredients: analysis.ingredients.map(mapEntry),
+  }));
+  return { ...page, items };
+}
