@@ -1,0 +1,14 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from '../../components/TabBar';
+
+export default function TabsLayout() {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="history" />
+      <Tabs.Screen name="blacklist" />
+      <Tabs.Screen name="settings" />
+    </Tabs>
+  );
+}
