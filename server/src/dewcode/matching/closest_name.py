@@ -11,7 +11,7 @@ from dewcode.matching.normalization import measure_key
 CANDIDATE_COUNT = 40
 MIN_KEY_LENGTH = 5
 # Scores run from 0 to 100. The partial score allows a cut name; the whole score limits the cut.
-MIN_PARTIAL_SCORE = 78
+MIN_PARTIAL_SCORE = 80
 MIN_WHOLE_SCORE = 50
 MIN_STEM_SCORE = 70
 FREQUENCY_WEIGHT = 2.5

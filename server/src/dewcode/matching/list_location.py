@@ -51,7 +51,12 @@ def _is_list(label: LabelText, run: Run) -> bool:
 
 def _is_short_list(label: LabelText, run: Run) -> bool:
     if _is_in_sentence(label, run):
-        return False
+        is_first_sentence = run.preamble[0].start == 0
+        return (
+            label.is_typed
+            and is_first_sentence
+            and run.ingredient_count >= MIN_SEPARATED_INGREDIENT_COUNT
+        )
     if label.is_typed:
         return run.ingredient_count > 0
     return run.ingredient_count >= MIN_DETACHED_INGREDIENT_COUNT and _has_separator(label, run)

@@ -71,7 +71,11 @@ def _is_name_with_fragment(
             boundary is Boundary.LINE and is_usually_extended and not label.is_digit(fragment.start)
         )
         return is_cut or match_affixes.measure_extensions(joined_key).total_frequency > 0
-    if match.role is Role.QUALIFIER:
+    has_separator = (
+        any(map(label.has_separator, range(match.start + 1, match.end)))
+        and "," not in match.name.text
+    )
+    if match.role is Role.QUALIFIER or has_separator:
         return True
     # A separator is often lost here, so the more frequent reading wins.
     if boundary is Boundary.LINE or UNREADABLE_CHARACTER in fragment_key:

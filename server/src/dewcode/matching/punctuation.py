@@ -2,7 +2,7 @@
 
 import re
 from enum import IntEnum
-from itertools import pairwise
+from itertools import groupby
 
 from dewcode.matching.normalization import MAY_CONTAIN_SIGN, UNREADABLE_CHARACTER, ZERO_PERCENT_SIGN
 
@@ -26,11 +26,12 @@ OPENING_BRACKETS = "([{（［【〔"
 CLOSING_BRACKETS = ")]}）］】〕"
 BRACKET = re.compile(f"[{re.escape(OPENING_BRACKETS + CLOSING_BRACKETS)}]")
 SEPARATOR = re.compile(r"[,;，、；､•·●・･∙⋅◦▪■◆○|\t]|\s[-–—]\s")
+BLANK_LINE = re.compile(r"(\n[^\S\n]*\n)")
 
 # The first pattern found in the punctuation between two characters decides their boundary.
 BOUNDARY_PATTERNS = (
     (re.compile("[,，、]"), Boundary.SEPARATOR),
-    (re.compile(r"\n[^\S\n]*\n"), Boundary.BLOCK),
+    (BLANK_LINE, Boundary.BLOCK),
     (re.compile(r"[.。!?]|\s\*"), Boundary.SENTENCE),
     (re.compile(rf"{SEPARATOR.pattern}|[:：]|\s\+\s"), Boundary.SEPARATOR),
     (re.compile(r"[/\\／]"), Boundary.SLASH),
@@ -40,6 +41,10 @@ BOUNDARY_PATTERNS = (
 )
 
 LINE_ENDING = re.compile(r"\r\n?|[\v\f\x85\u2028\u2029]")
+ENTRY_LINE_BREAK = re.compile(r"(?<!-)\n(?=[^\S\n]*\S)")
+INNER_FULL_STOP = re.compile(r"\S{3}\. \S")
+# Fewer lines with no separator, next to lines with one, are a name wrapped in a narrow column.
+MIN_SINGLE_ENTRY_LINE_COUNT = 4
 NUMBER = r"(?:(?<![\d-])\d{1,3}(?:,\d{1,3}){1,2}|(?<!\d)\d{1,7})(?:\.\d{1,7})?"
 QUANTITY = rf"{NUMBER}[^\S\n]?(?:[%％]|(?:pp[mb]|m[lg]|iu/g)(?![a-z]))(?: ?w/[wv])?"
 REPLACEMENTS = tuple(
@@ -49,8 +54,8 @@ REPLACEMENTS = tuple(
         (r"(?<![\d.,])0 ?%", ZERO_PERCENT_SIGN),
         (QUANTITY, ";"),
         (r" & ", ";"),
-        # The comma of "1,2-Hexanediol" and the second slash of "PEG/PPG-18/18".
-        (r"(?<=\b\d),(?=\d[-,])|(?<=\d)/(?=\d\d?\b)", "-"),
+        # Between the numbers of "1,2-Hexanediol", "PEG/PPG-18/18" and "Pigment Red 57:1".
+        (r"(?<=\b\d),(?=\d[-,])|(?<=\d)[/:](?=\d\d?\b)", "-"),
         # The full stop of an abbreviation.
         (r"(?:(?<=\b(?:no|st))|(?<=\b(?:vit|var|ext)))\.(?= )", " "),
         (r"(?<=denat)\.(?= )", ";"),
@@ -61,7 +66,7 @@ REPLACEMENTS = tuple(
 def standardize_punctuation(text: str) -> str:
     """Every replacement keeps its length, so that offsets also apply to the printed text."""
     text = LINE_ENDING.sub(lambda match: "\n".rjust(len(match[0])), text)
-    text = _separate_single_entry_lines(text)
+    text = "".join(map(_separate_single_entry_lines, BLANK_LINE.split(text)))
     for pattern, replacement in REPLACEMENTS:
         text = _replace_padded(pattern, replacement, text)
     return text
@@ -87,12 +92,20 @@ def _replace_padded(pattern: re.Pattern[str], replacement: str, text: str) -> st
     return pattern.sub(lambda match: replacement.ljust(len(match[0])), text)
 
 
-def _separate_single_entry_lines(text: str) -> str:
-    """Replace a line break by a separator if neither of its lines has one."""
-    lines = text.split("\n")
-    is_single_entry = [bool(line.strip()) and not SEPARATOR.search(line) for line in lines]
-    joiners = [";" if all(pair) else "\n" for pair in pairwise(is_single_entry)]
-    return "".join(line + joiner for line, joiner in zip(lines, [*joiners, ""], strict=True))
+def _separate_single_entry_lines(block: str) -> str:
+    """Replace line breaks by separators where `block` has one entry a line."""
+    lines = block.split("\n")
+    texts = []
+    for has_separator, group in groupby(lines, key=_has_separator):
+        group_lines = list(group)
+        text = "\n".join(group_lines)
+        is_long = len(group_lines) >= min(MIN_SINGLE_ENTRY_LINE_COUNT, len(lines))
+        texts.append(ENTRY_LINE_BREAK.sub(";", text) if is_long and not has_separator else text)
+    return "\n".join(texts)
+
+
+def _has_separator(line: str) -> bool:
+    return bool(SEPARATOR.search(line) or INNER_FULL_STOP.search(line))
 
 
 def _classify_adjacent_characters(left: str, right: str) -> Boundary:

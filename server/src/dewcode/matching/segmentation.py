@@ -14,6 +14,7 @@ from dewcode.matching.segments import Segment
 
 # A candidate gains one point for each character that it explains. Penalties are in that unit.
 EDIT_PENALTY = 2.5
+NOTE_CHARACTER_GAIN = 0.8
 MAX_RARITY_PENALTY = 2.5
 FREQUENCY_WEIGHT = 0.3
 # Above MAX_RARITY_PENALTY, so that two separated names are never joined into a third.
@@ -75,23 +76,32 @@ def _score_candidate(label: LabelText, candidate: Candidate) -> float:
     start, end, name, edit_cost = candidate
     edges = (label.boundaries[start], label.boundaries[end])
     is_whole_words = min(edges) > Boundary.NONE
-    separator_count = sum(
-        boundary >= Boundary.SEPARATOR for boundary in label.boundaries[start + 1 : end]
-    )
-    separator_count += "/" not in name.text and Boundary.SLASH in label.boundaries[start + 1 : end]
-    own_separator_count = name.text.count(",") + name.text.count(".")
-    if separator_count > own_separator_count and not is_whole_words:
+    crossed_count = _count_crossed_separators(label, candidate)
+    is_doubtful = crossed_count or (edit_cost and name.ingredient_id and not name.frequency)
+    if is_doubtful and not is_whole_words:
         return -math.inf
+    # A name also explains the note inside it, so it outweighs a name within that note.
+    note_length = 0 if edit_cost or crossed_count else end - start - len(name.key)
     score = (
         measure_key(name.key)
+        + NOTE_CHARACTER_GAIN * note_length
         - EDIT_PENALTY * edit_cost
         - max(MAX_RARITY_PENALTY - FREQUENCY_WEIGHT * math.log1p(name.frequency), 0)
-        - INNER_SEPARATOR_PENALTY * max(separator_count - own_separator_count, 0)
+        - INNER_SEPARATOR_PENALTY * crossed_count
         - sum(EDGE_PENALTIES.get(edge, 0) for edge in edges)
     )
-    if is_whole_words and not edit_cost and not separator_count:
+    if is_whole_words and not edit_cost and not crossed_count:
         return max(score, MIN_WHOLE_WORD_SCORE)
     return score
+
+
+def _count_crossed_separators(label: LabelText, candidate: Candidate) -> int:
+    """Count the separators and slashes inside the span that the name itself does not have."""
+    boundaries = label.boundaries[candidate.start + 1 : candidate.end]
+    text = candidate.name.text
+    separator_count = sum(boundary >= Boundary.SEPARATOR for boundary in boundaries)
+    has_extra_slash = Boundary.SLASH in boundaries and "/" not in text
+    return max(separator_count - sum(map(text.count, ",.+")), 0) + has_extra_slash
 
 
 def _fill_gap(label: LabelText, start: int, end: int, name_index: NameIndex) -> list[Segment]:

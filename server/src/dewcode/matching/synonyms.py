@@ -24,14 +24,13 @@ def remove_synonyms(label: LabelText, segments: list[Segment]) -> list[Segment]:
         return [Segment(segments[0].start, last_segment.end, Role.UNKNOWN)]
     ingredient_count = len({segment.ingredient_id for segment in segments} - {None})
     ends_list = label.boundaries[last_segment.end] > Boundary.SEPARATOR
-    if ingredient_count > MAX_SYNONYM_INGREDIENT_COUNT or (
+    is_list = ingredient_count > MAX_SYNONYM_INGREDIENT_COUNT or (
         ends_list and min(ingredient_count, slash_count) > 1
-    ):
-        return segments
+    )
     return [
         segment
         for index, segment in enumerate(segments)
-        if not (ingredient_count and _is_translation(label, segment))
+        if not (ingredient_count and not is_list and _is_translation(label, segment))
         and not any(
             _is_vaguer_name(label, segment, other)
             for other in segments[max(index - 1, 0) : index + 2]
@@ -59,6 +58,6 @@ def _is_vaguer_name(label: LabelText, segment: Segment, neighbor: Segment) -> bo
         return False
     id_prefix = own_id[:RELATED_ID_PREFIX_LENGTH]
     is_related = id_prefix.isalpha() and neighbor_id.startswith(id_prefix) and own_id != neighbor_id
-    if is_related and segment.is_inci_name != neighbor.is_inci_name:
-        return neighbor.is_inci_name
-    return neighbor_id.startswith(f"{own_id}-")
+    if is_related and not segment.is_inci_name:
+        return neighbor.is_inci_name or neighbor.start < segment.start
+    return neighbor_id.startswith(f"{own_id}-") and (neighbor.is_inci_name or not is_related)
