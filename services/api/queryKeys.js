@@ -16,3 +16,8 @@ export const queryKeys = {
   ingredientSearch: (searchText) => ['ingredients', 'search', searchText],
   ingredientFamilies: ['ingredients', 'families'],
 };
+
+export const mutationKeys = {
+  analysisDeletion: ['analysis-deletion'],
+  blacklistChange: ['blacklist-change'],
+};
