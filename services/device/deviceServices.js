@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
 
 import { appleSignIn } from './appleSignIn';
 import { camera } from './camera';
@@ -16,6 +17,7 @@ export const deviceServices = {
   cacheStorage: AsyncStorage,
   createUuid: randomUUID,
   readClipboardText: getStringAsync,
+  openUrl: (url) => Linking.openURL(url),
   camera,
   photos,
   appleSignIn,

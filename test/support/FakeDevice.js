@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { createFakeAppleSignIn } from './fakeAppleSignIn';
 import { createFakeCamera } from './fakeCamera';
 import { createFakePhotos } from './fakePhotos';
+import { createFakeBilling } from '../../dev/sandbox/fakeBilling';
+import { fakeRewardedAds } from '../../dev/sandbox/fakeRewardedAds';
 
 function createMemoryStorage() {
   const values = new Map();
@@ -16,6 +18,10 @@ function createMemoryStorage() {
     multiSet: async (pairs) => pairs.forEach(([key, value]) => values.set(key, value)),
     multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
   };
+}
+
+export function createTestBilling(scenario = {}) {
+  return createFakeBilling({ storage: createMemoryStorage(), createUuid: randomUUID, scenario });
 }
 
 /** A phone's storage and network, which outlast a relaunch of the app. */
@@ -42,6 +48,9 @@ export class FakeDevice {
       camera: createFakeCamera(),
       photos: createFakePhotos(),
       appleSignIn: createFakeAppleSignIn(),
+      openUrl: jest.fn(async () => {}),
+      billing: createTestBilling(),
+      rewardedAds: fakeRewardedAds,
       ...serviceOverrides,
     };
   }

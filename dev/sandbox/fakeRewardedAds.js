@@ -1,0 +1,5 @@
+/** @type {import('../../services/ads/vastRewardedAds').RewardedAds} */
+export const fakeRewardedAds = {
+  load: async () => true,
+  show: async () => ({ rewarded: true }),
+};
