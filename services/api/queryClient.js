@@ -1,12 +1,14 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { invalidateQueriesOnPlanChange } from '../billing/planChanges';
+
 const STALE_TIME_MS = 60_000;
 
 export function createQueryClient({ subscribeToConnectivity }) {
   onlineManager.setEventListener(subscribeToConnectivity);
   focusManager.setEventListener(subscribeToAppFocus);
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       // A failure shows the retry banner at once.
       queries: { retry: false, staleTime: STALE_TIME_MS },
@@ -14,6 +16,8 @@ export function createQueryClient({ subscribeToConnectivity }) {
       mutations: { networkMode: 'always' },
     },
   });
+  invalidateQueriesOnPlanChange(queryClient);
+  return queryClient;
 }
 
 function subscribeToAppFocus(onChange) {
