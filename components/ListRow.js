@@ -16,6 +16,7 @@ export function ListRow({
   leading = icon && <IconTile icon={icon} tone={tone} />,
   title,
   titleColor,
+  titleLineLimit,
   subtitle,
   children,
   trailing,
@@ -29,7 +30,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={titleLineLimit}>
           {title}
         </AppText>
         {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
