@@ -2,3 +2,5 @@ import 'react-native-gesture-handler/jestSetup';
 
 // expo-router's testing library installs Reanimated's mock, whose shared values lack addListener.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+jest.mock('expo-video', () => require('./fakeVideo'));
