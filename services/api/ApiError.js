@@ -9,3 +9,10 @@ export class ApiError extends Error {
     this.code = code;
   }
 }
+
+/** A rejection handler for a deletion, which has succeeded if its record is already gone. */
+export function ignoreNotFound(error) {
+  if (error.code !== 'not_found') {
+    throw error;
+  }
+}
