@@ -3,7 +3,7 @@ import { queryKeys } from '../api/queryKeys';
 
 /**
  * @typedef {'purchased' | 'restored' | 'pending' | 'cancelled' | 'refused' | 'nothingToRestore'
- *   | 'undelivered'} PurchaseOutcome
+ *   | 'expired' | 'undelivered'} PurchaseOutcome
  */
 
 /**
@@ -37,7 +37,7 @@ export function createPurchaseDelivery({ billing, api, queryClient }) {
 
   async function activatePurchase(purchase, successOutcome) {
     try {
-      return (await deliverPurchase(purchase)) ? successOutcome : 'nothingToRestore';
+      return (await deliverPurchase(purchase)) ? successOutcome : 'expired';
     } catch (error) {
       if (error.code === 'invalid_receipt') {
         throw error;
@@ -46,9 +46,9 @@ export function createPurchaseDelivery({ billing, api, queryClient }) {
     }
   }
 
-  async function activateEntitlement() {
+  async function activateEntitlement(successOutcome) {
     const purchase = await billing.getEntitlement();
-    return purchase ? activatePurchase(purchase, 'restored') : 'nothingToRestore';
+    return purchase ? activatePurchase(purchase, successOutcome) : 'nothingToRestore';
   }
 
   return {
@@ -58,8 +58,8 @@ export function createPurchaseDelivery({ billing, api, queryClient }) {
     /** @returns {Promise<PurchaseOutcome>} */
     async purchasePlan(planId) {
       // A customer who already pays, as after a reinstall, must not be charged for a second plan.
-      const outcome = await activateEntitlement();
-      if (outcome !== 'nothingToRestore') {
+      const outcome = await activateEntitlement('restored');
+      if (outcome !== 'nothingToRestore' && outcome !== 'expired') {
         return outcome;
       }
       const { status, purchase } = await billing.purchase(planId);
@@ -69,7 +69,7 @@ export function createPurchaseDelivery({ billing, api, queryClient }) {
     /** @returns {Promise<PurchaseOutcome>} */
     async restorePurchase() {
       const { isCancelled } = await billing.restore();
-      return isCancelled ? 'cancelled' : activateEntitlement();
+      return isCancelled ? 'cancelled' : activateEntitlement('restored');
     },
 
     /** Tries every purchase, so that a refused one does not block the others. */

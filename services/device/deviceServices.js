@@ -8,10 +8,17 @@ import { camera } from './camera';
 import { subscribeToConnectivity } from './connectivity';
 import { photos } from './photos';
 import { secureStorage } from './secureStorage';
+import { getAdSettings } from '../../config/ads';
+import { storeBillingModule } from '../../modules/store-billing';
+import { createVastRewardedAds } from '../ads/vastRewardedAds';
+import { DEVICE_STORE } from '../billing/deviceStore';
+import { createStoreBilling } from '../billing/storeBilling';
+
+const sendRequest = (request, options) => fetch(request, options);
 
 /** Everything that the app needs from the phone. Screens reach it through `useServices`. */
 export const deviceServices = {
-  sendRequest: (request, options) => fetch(request, options),
+  sendRequest,
   subscribeToConnectivity,
   secureStorage,
   cacheStorage: AsyncStorage,
@@ -21,4 +28,6 @@ export const deviceServices = {
   camera,
   photos,
   appleSignIn,
+  billing: createStoreBilling(DEVICE_STORE, storeBillingModule),
+  rewardedAds: createVastRewardedAds(getAdSettings(), sendRequest),
 };
