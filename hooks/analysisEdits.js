@@ -4,7 +4,8 @@ import { router } from 'expo-router';
 import { useApi } from '../contexts/SessionContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { removeFromHistory, updateCachedAnalysis } from '../services/api/analysisCache';
-import { queryKeys } from '../services/api/queryKeys';
+import { ignoreNotFound } from '../services/api/ApiError';
+import { mutationKeys, queryKeys } from '../services/api/queryKeys';
 import { getErrorMessage } from '../utils/errorMessages';
 
 /** Applies `{ productName }` or `{ favorite }` at once, and rolls back with a message on failure. */
@@ -12,7 +13,9 @@ export function useUpdateAnalysis(analysis) {
   const api = useApi();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
+  const mutationKey = ['update-analysis', analysis.id];
   return useMutation({
+    mutationKey,
     scope: { id: analysis.id },
     mutationFn: (changes) =>
       api.PATCH('/analyses/{analysis_id}', {
@@ -24,10 +27,6 @@ export function useUpdateAnalysis(analysis) {
       updateCachedAnalysis(queryClient, analysis.id, changes);
       return Object.fromEntries(Object.keys(changes).map((field) => [field, analysis[field]]));
     },
-    onSuccess: () => {
-      // The analysis may have entered or left a filtered list.
-      queryClient.invalidateQueries({ queryKey: queryKeys.histories });
-    },
     onError: (error, _changes, previousValues) => {
       updateCachedAnalysis(queryClient, analysis.id, previousValues);
       showToast(getErrorMessage(error));
@@ -35,29 +34,31 @@ export function useUpdateAnalysis(analysis) {
         router.navigate('/paywall');
       }
     },
+    onSettled: () => {
+      // Repeats the cancelled read and updates filtered lists, unless that would undo a queued edit.
+      if (queryClient.isMutating({ mutationKey }) === 1) {
+        queryClient.invalidateQueries({ queryKey: queryKeys.analyses });
+      }
+    },
   });
 }
 
-/** Removes an analysis from History at once, and restores it with a message on failure. */
+/** History hides an analysis while its deletion is pending, so a failure needs no rollback. */
 export function useDeleteAnalysis() {
   const api = useApi();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
   return useMutation({
+    mutationKey: mutationKeys.analysisDeletion,
     mutationFn: (analysisId) =>
-      api.DELETE('/analyses/{analysis_id}', { params: { path: { analysis_id: analysisId } } }),
-    onMutate: async (analysisId) => {
+      api
+        .DELETE('/analyses/{analysis_id}', { params: { path: { analysis_id: analysisId } } })
+        .catch(ignoreNotFound),
+    onSuccess: async (_reply, analysisId) => {
       await queryClient.cancelQueries({ queryKey: queryKeys.histories });
-      const previousHistories = queryClient.getQueriesData({ queryKey: queryKeys.histories });
       removeFromHistory(queryClient, analysisId);
-      return previousHistories;
     },
-    onError: (error, _analysisId, previousHistories) => {
-      previousHistories.forEach(([queryKey, history]) =>
-        queryClient.setQueryData(queryKey, history),
-      );
-      showToast(getErrorMessage(error));
-    },
+    onError: (error) => showToast(getErrorMessage(error)),
     onSettled: () => {
       queryClient.invalidateQueries({ queryKey: queryKeys.histories });
       // Deleting a running analysis refunds its quota unit.

@@ -22,9 +22,13 @@ export function listUnrecognizedEntries(analysis) {
   return analysis.ingredients.filter((entry) => !entry.matched);
 }
 
-/** Returns the unrecognized entries whose closest name would raise one of the user's alerts. */
+/** Tells whether `entry` is unrecognized and its closest name would raise an alert. */
+export function hasPossibleAlerts(entry) {
+  return entry.possibleMatch?.alerts.length > 0;
+}
+
 export function listPossibleMatches(analysis) {
-  return analysis.ingredients.filter((entry) => entry.possibleMatch?.alerts.length > 0);
+  return analysis.ingredients.filter(hasPossibleAlerts);
 }
 
 /** Tells whether `entry` raises an alert or lowers the score. */

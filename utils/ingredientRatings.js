@@ -10,3 +10,11 @@ export function isComedogenic(ingredient) {
 export function isProhibited(ingredient) {
   return ingredient.prohibitedIn.length > 0;
 }
+
+/** Returns the entries of `blacklist` that name `ingredient` or one of its families. */
+export function listMatchingBlacklistEntries(ingredient, blacklist) {
+  return blacklist.filter(
+    ({ ingredientId, familyId }) =>
+      ingredientId === ingredient.id || ingredient.familyIds.includes(familyId),
+  );
+}

@@ -8,10 +8,11 @@ import { Tag } from '../Tag';
 import { WrappingRow } from '../WrappingRow';
 
 /** Says why `entry` is red and which alerts it raises. Renders nothing if it has no tag. */
-export function IngredientTags({ entry }) {
+export function IngredientTags({ entry, leadingTag }) {
   const tags = entry.matched ? listTags(entry) : [];
-  return tags.length > 0 ? (
+  return leadingTag || tags.length > 0 ? (
     <WrappingRow style={styles.tags}>
+      {leadingTag}
       {tags.map(({ label, tone }) => (
         <Tag key={label} label={label} tone={tone} />
       ))}

@@ -9,7 +9,7 @@ const FRAGRANCE_ALLERGEN = {
 
 function createIngredient(inciName, fields) {
   const ingredient = {
-    id: inciName.toLowerCase().replaceAll(' ', '-'),
+    id: inciName.toLowerCase().replaceAll(/\W+/g, '-'),
     inciName,
     commonName: null,
     aliases: [],
@@ -126,6 +126,30 @@ export const INGREDIENTS = [
     sensitizerReason: 'A frequent cause of contact allergy',
     sensitiveReason: 'A frequent cause of contact allergy',
   }),
+  createIngredient('Citronellol', FRAGRANCE_ALLERGEN),
+  createIngredient('Geraniol', FRAGRANCE_ALLERGEN),
+  createIngredient('Adapalene', {
+    commonName: 'Retinoid medicine',
+    function: 'Acne treatment',
+    summary: 'A retinoid medicine that unclogs pores and calms acne.',
+    familyIds: ['retinoids'],
+    riskLevel: 'high',
+    riskReason: 'A medicine, prescription-only in most countries',
+    pregnancyReason: 'Not for use when pregnant or planning to be',
+    findings: [],
+    citations: [
+      'European Medicines Agency, Retinoid-containing medicinal products: referral (2018)',
+      'MotherToBaby fact sheet, Topical Acne Treatments',
+    ],
+  }),
+  createIngredient(
+    'Acrylamidopropyltrimonium Chloride/Hydroxyethyl Acrylate/Sodium Acryloyldimethyl Taurate/Vinyl Isodecanoate Crosspolymer',
+    {
+      id: 'long-name',
+      function: 'Film former',
+      sensitiveReason: 'Can cause dryness and stinging',
+    },
+  ),
 ];
 
 export const FAMILIES = Object.entries({

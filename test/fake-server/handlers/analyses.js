@@ -38,6 +38,18 @@ function completeNextStage(state, analysis) {
   }
 }
 
+function hasIngredient(analysis, ingredientId) {
+  return analysis.entries.some((entry) => entry.ingredientId === ingredientId);
+}
+
+function removeEntry({ analysis, position }) {
+  const remainingEntries = analysis.entries.filter((entry) => entry.position !== position);
+  if (!remainingEntries.some((entry) => entry.ingredientId)) {
+    throw new HttpError(409, 'last_ingredient');
+  }
+  analysis.entries = remainingEntries;
+}
+
 /** Returns a handler that applies `editAnalysis` and replies with the analysis. */
 function createEditHandler(editAnalysis) {
   return (state, { params, body }) => {
@@ -98,15 +110,19 @@ export const analysisHandlers = {
   }),
 
   add_analysis_ingredient: createEditHandler(({ analysis, body }) => {
-    analysis.entries.push(createEntry(body, analysis.entries.at(-1).position + 1));
+    if (!hasIngredient(analysis, body.ingredientId)) {
+      analysis.entries.push(createEntry(body, analysis.entries.at(-1).position + 1));
+    }
   }),
 
   replace_analysis_ingredient: createEditHandler(({ analysis, body, position }) => {
     const replacedEntry = findOrThrow404(analysis.entries, (entry) => entry.position === position);
-    Object.assign(replacedEntry, body, { closestIngredientId: null });
+    if (!hasIngredient(analysis, body.ingredientId)) {
+      Object.assign(replacedEntry, body, { closestIngredientId: null });
+    } else if (replacedEntry.ingredientId !== body.ingredientId) {
+      removeEntry({ analysis, position });
+    }
   }),
 
-  remove_analysis_ingredient: createEditHandler(({ analysis, position }) => {
-    analysis.entries = analysis.entries.filter((entry) => entry.position !== position);
-  }),
+  remove_analysis_ingredient: createEditHandler(removeEntry),
 };

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CorrectionSheet } from './CorrectionSheet';
+import { EntryCorrectionForm } from './EntryCorrectionForm';
+import { useCorrectAnalysis } from '../../hooks/corrections';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { t } from '../../i18n';
+import { spacing } from '../../utils/theme';
+import { AppText } from '../AppText';
+import { TextButton } from '../TextButton';
+
+/** Steps through `entries`, a snapshot that does not shrink as they are corrected. */
+export function FixEntriesSheet({ analysis, entries, onClose }) {
+  const correction = useCorrectAnalysis(analysis.id);
+  const [entryIndex, setEntryIndex] = useState(0);
+  const entry = entries[entryIndex];
+  const overline = t('result.readAs', { text: entry.rawText });
+  useAnnouncement(overline);
+
+  function showNextEntry() {
+    if (entryIndex + 1 < entries.length) {
+      setEntryIndex(entryIndex + 1);
+    } else {
+      onClose();
+    }
+  }
+
+  function skipEntry() {
+    correction.reset();
+    showNextEntry();
+  }
+
+  function submitCorrection(fields) {
+    correction.mutate({ position: entry.position, ...fields }, { onSuccess: showNextEntry });
+  }
+
+  return (
+    <CorrectionSheet
+      correction={correction}
+      overline={overline}
+      title={t('result.correction.title')}
+      onClose={onClose}
+    >
+      <EntryCorrectionForm
+        key={entry.position}
+        analysis={analysis}
+        entry={entry}
+        isPending={correction.isPending}
+        onReplace={(ingredientId) => submitCorrection({ ingredientId })}
+        onRemove={() => submitCorrection()}
+      />
+      {entries.length > 1 && (
+        <View style={styles.stepper}>
+          <AppText style={styles.stepText}>
+            {t('result.correction.step', { number: entryIndex + 1, total: entries.length })}
+          </AppText>
+          <TextButton
+            label={t('result.correction.skip')}
+            disabled={correction.isPending}
+            onPress={skipEntry}
+          />
+        </View>
+      )}
+    </CorrectionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -spacing.xs,
+    paddingLeft: spacing.xs,
+  },
+  stepText: { flex: 1 },
+});

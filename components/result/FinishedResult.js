@@ -1,0 +1,67 @@
+import { useRef, useState } from 'react';
+
+import { ActionsSheet } from './ActionsSheet';
+import { IngredientList } from './IngredientList';
+import { ProductHeading } from './ProductHeading';
+import { ResultNavigationBar } from './ResultNavigationBar';
+import { ResultWarnings } from './ResultWarnings';
+import { ScoreBreakdown } from './ScoreBreakdown';
+import { ScoreGauge } from './ScoreGauge';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { t } from '../../i18n';
+import { describeResult } from '../../utils/resultDescriptions';
+import { AddIngredientSheet } from '../correction/AddIngredientSheet';
+import { FixEntriesSheet } from '../correction/FixEntriesSheet';
+import { OfflineBanner } from '../OfflineBanner';
+import { Screen } from '../Screen';
+
+export function FinishedResult({ analysisQuery }) {
+  const analysis = analysisQuery.data;
+  const listRef = useRef(null);
+  const [actionStep, setActionStep] = useState(null);
+  const [entriesToCorrect, setEntriesToCorrect] = useState(null);
+  const [isAddingIngredient, setIsAddingIngredient] = useState(false);
+  useAnnouncement(describeResult(analysis));
+
+  return (
+    <Screen
+      header={<ResultNavigationBar analysis={analysis} onOpenMenu={() => setActionStep('menu')} />}
+      queries={[analysisQuery]}
+    >
+      <IngredientList
+        ref={listRef}
+        analysis={analysis}
+        onRefresh={analysisQuery.refetch}
+        onCorrectEntries={setEntriesToCorrect}
+        onAddIngredient={() => setIsAddingIngredient(true)}
+      >
+        <ProductHeading analysis={analysis} onRename={() => setActionStep('rename')} />
+        <OfflineBanner message={t('result.offline')} />
+        <ResultWarnings
+          analysis={analysis}
+          hasRefetchFailed={analysisQuery.isError}
+          onCorrectEntries={setEntriesToCorrect}
+        />
+        <ScoreGauge analysis={analysis} />
+        <ScoreBreakdown analysis={analysis} />
+      </IngredientList>
+
+      <ActionsSheet
+        analysis={analysis}
+        step={actionStep}
+        onChangeStep={setActionStep}
+        onEditList={() => listRef.current.startEditing()}
+      />
+      {entriesToCorrect && (
+        <FixEntriesSheet
+          analysis={analysis}
+          entries={entriesToCorrect}
+          onClose={() => setEntriesToCorrect(null)}
+        />
+      )}
+      {isAddingIngredient && (
+        <AddIngredientSheet analysis={analysis} onClose={() => setIsAddingIngredient(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ActionLabel } from './ActionLabel';
+import { IngredientTags } from './IngredientTags';
+import { t } from '../../i18n';
+import { openIngredientCard } from '../../utils/ingredientNavigation';
+import { RISK_TONES } from '../../utils/ingredientRatings';
+import { describeIngredient } from '../../utils/resultDescriptions';
+import { NAME_LINE_LIMIT } from '../../utils/textFormat';
+import { colors } from '../../utils/theme';
+import { ListRow } from '../ListRow';
+import { RowGroupItem } from '../RowGroupItem';
+import { Tag } from '../Tag';
+
+// Below this window width, divided by the font scale, a tag beside a name splits its words.
+const MIN_WIDTH_FOR_TRAILING_TAG = 350;
+
+/** One entry of the list. Consecutive rows form a card, which the list's footer closes. */
+export const IngredientRow = memo(function IngredientRow({
+  entry,
+  isFirst,
+  isEditing,
+  isOffline,
+  onCorrectEntries,
+}) {
+  return (
+    <RowGroupItem isFirst={isFirst}>
+      {entry.matched && !isEditing ? (
+        <RatedRow entry={entry} />
+      ) : (
+        <ListRow
+          {...(entry.matched ? getMatchedRowProps(entry) : getUnrecognizedRowProps(entry))}
+          titleLineLimit={NAME_LINE_LIMIT}
+          hasChevron={false}
+          disabled={isOffline}
+          onPress={() => onCorrectEntries([entry])}
+        />
+      )}
+    </RowGroupItem>
+  );
+});
+
+function RatedRow({ entry }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_TAG;
+  const { id, inciName, riskLevel } = entry.ingredient;
+  const riskTag = (
+    <View aria-label={t(`ingredient.riskLevels.${riskLevel}`)}>
+      <Tag hasDot label={t(`result.list.riskLevels.${riskLevel}`)} tone={RISK_TONES[riskLevel]} />
+    </View>
+  );
+  return (
+    <ListRow
+      title={inciName}
+      titleColor={entry.highlightRed && colors.danger}
+      titleLineLimit={NAME_LINE_LIMIT}
+      subtitle={describeIngredient(entry.ingredient)}
+      trailing={!isNarrow && riskTag}
+      onPress={() => openIngredientCard(id)}
+    >
+      <IngredientTags entry={entry} leadingTag={isNarrow && riskTag} />
+    </ListRow>
+  );
+}
+
+function getMatchedRowProps({ ingredient, rawText }) {
+  return {
+    title: ingredient.inciName,
+    subtitle: t('result.readAs', { text: rawText }),
+    trailing: <ActionLabel label={t('result.list.change')} />,
+  };
+}
+
+function getUnrecognizedRowProps({ rawText }) {
+  return {
+    title: t('result.quotedText', { text: rawText }),
+    titleColor: colors.textSecondary,
+    subtitle: t('result.list.unrecognized'),
+    trailing: <ActionLabel label={t('result.fix')} />,
+  };
+}

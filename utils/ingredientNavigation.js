@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openIngredientCard(ingredientId) {
+  router.navigate(`/ingredient/${ingredientId}`);
+}
