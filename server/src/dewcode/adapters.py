@@ -13,9 +13,7 @@ from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from dewcode.errors import ConfigurationError
 from dewcode.linking.apple_client import AppleSignInClient
 from dewcode.linking.mailer import Mailer, SmtpMailer
-from dewcode.providers import SigningKey
-from dewcode.settings import (
-    ApiSettings,
+from dewcode.provider_settings import (
     AppleSignInSettings,
     AppStoreSettings,
     PlayStoreSettings,
@@ -23,6 +21,8 @@ from dewcode.settings import (
     list_required_variables,
     load_optional_settings,
 )
+from dewcode.providers import SigningKey
+from dewcode.settings import ApiSettings
 from dewcode.subscriptions.app_store import AppStoreClient
 from dewcode.subscriptions.models import Store
 from dewcode.subscriptions.play_store import PlayStoreClient, ServiceAccount

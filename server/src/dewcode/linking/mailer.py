@@ -11,8 +11,8 @@ from typing import Protocol
 
 from dewcode.clock import get_current_time
 from dewcode.errors import ApiError, ErrorCode
+from dewcode.provider_settings import SmtpSecurity, SmtpSettings
 from dewcode.providers import PROVIDER_TIMEOUT_SECONDS, report_outage
-from dewcode.settings import SmtpSecurity, SmtpSettings
 
 CODE_LIFETIME_MINUTES = 10
 DEFAULT_PORTS = {SmtpSecurity.STARTTLS: 587, SmtpSecurity.TLS: 465, SmtpSecurity.NONE: 25}
