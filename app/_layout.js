@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { FullScreenMessage } from '../components/FullScreenMessage';
 import { RootNavigator } from '../components/RootNavigator';
+import { ScanProvider } from '../contexts/ScanContext';
 import { SessionProvider } from '../contexts/SessionContext';
 import { ToastProvider } from '../contexts/ToastContext';
 import { t } from '../i18n';
@@ -15,7 +16,9 @@ export default function RootLayout() {
       <StatusBar style="dark" />
       <SessionProvider>
         <ToastProvider>
-          <RootNavigator />
+          <ScanProvider>
+            <RootNavigator />
+          </ScanProvider>
         </ToastProvider>
       </SessionProvider>
     </GestureHandlerRootView>

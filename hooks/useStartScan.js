@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
 import { useAccount } from './account';
+import { useAddPhoto } from './useAddPhoto';
 import { useIsOffline } from './useIsOffline';
-import { useServices } from '../contexts/ServicesContext';
 
 /** The three ways to start a scan. Each opens the Quota sheet instead when no analysis is left. */
 export function useStartScan() {
-  const { photos } = useServices();
+  const { addFromAlbum, pendingSource } = useAddPhoto(() => router.navigate('/scan/confirm'));
   const isQuotaExhausted = useAccount().data?.quota.remaining === 0;
 
   function requireQuota(startScan) {
@@ -15,12 +15,9 @@ export function useStartScan() {
 
   return {
     takePhoto: requireQuota(() => router.navigate('/scan/camera')),
-    importFromAlbum: requireQuota(async () => {
-      if (await photos.pickPhoto()) {
-        router.navigate('/scan/confirm');
-      }
-    }),
+    importFromAlbum: requireQuota(addFromAlbum),
     typeList: requireQuota(() => router.navigate('/scan/text')),
+    isImporting: pendingSource === 'album',
     isDisabled: useIsOffline(),
   };
 }

@@ -1,0 +1,88 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { t } from '../../i18n';
+import { colors, radii, spacing } from '../../utils/theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ErrorNotice } from '../Notice';
+import { OfflineBanner } from '../OfflineBanner';
+import { WrappingRow } from '../WrappingRow';
+
+const SOURCE_ICONS = { camera: 'camera-outline', album: 'images-outline' };
+// In a shorter window, or with larger text, the photo needs the instruction's space.
+const MIN_HEIGHT_FOR_INSTRUCTION = 640;
+
+export function ConfirmPanel({
+  photoCount,
+  source,
+  submission,
+  isLocked,
+  onRotate,
+  onReplace,
+  onAnalyze,
+}) {
+  const isOffline = useIsOffline();
+  const { isBusy, error } = submission;
+  return (
+    <View style={styles.panel}>
+      {isOffline && <OfflineBanner message={t('scan.confirm.offline')} />}
+      {!isOffline && <ErrorNotice error={error} />}
+      {!isOffline && !error && <CropInstruction photoCount={photoCount} />}
+      <WrappingRow>
+        <Button
+          variant="secondary"
+          icon="refresh-outline"
+          label={t('scan.confirm.rotate')}
+          disabled={isLocked}
+          onPress={onRotate}
+          style={styles.editButton}
+        />
+        <Button
+          variant="secondary"
+          icon={SOURCE_ICONS[source]}
+          label={t(`scan.confirm.replace.${source}`)}
+          disabled={isLocked}
+          onPress={onReplace}
+          style={styles.editButton}
+        />
+      </WrappingRow>
+      <Button
+        label={
+          isBusy ? t('scan.confirm.uploading') : t('scan.confirm.analyze', { count: photoCount })
+        }
+        disabled={isOffline}
+        isBusy={isLocked}
+        onPress={onAnalyze}
+      />
+    </View>
+  );
+}
+
+function CropInstruction({ photoCount }) {
+  const { height, fontScale } = useWindowDimensions();
+  if (height / fontScale < MIN_HEIGHT_FOR_INSTRUCTION) {
+    return null;
+  }
+  return (
+    <View style={styles.instruction}>
+      <AppText variant="bodyStrong" align="center">
+        {t('scan.confirm.instruction')}
+      </AppText>
+      <AppText variant="caption" align="center">
+        {t('scan.confirm.privacy', { count: photoCount })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  instruction: { marginBottom: spacing.xs },
+  editButton: { flexGrow: 1, minWidth: '45%' },
+});
