@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { FullScreenMessage } from '../components/FullScreenMessage';
 import { useSession } from '../contexts/SessionContext';
 import { t } from '../i18n';
+import { getStartRoute } from '../utils/navigation';
 
 export default function UnknownRouteScreen() {
   const session = useSession();
@@ -15,11 +16,4 @@ export default function UnknownRouteScreen() {
       onAction={() => router.dismissTo(getStartRoute(session))}
     />
   );
-}
-
-function getStartRoute(session) {
-  if (!session) {
-    return '/onboarding';
-  }
-  return session.isProfileConfirmed ? '/' : '/onboarding/profile';
 }
