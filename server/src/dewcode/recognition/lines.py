@@ -1,5 +1,7 @@
-"""The centre lines of printed text, and straight crops along them."""
+"""Traces the centre lines of text in the detection network's probability map."""
 
+import math
+from collections.abc import Iterator
 from dataclasses import dataclass
 
 import cv2
@@ -8,55 +10,81 @@ from cv2.typing import MatLike
 from numpy.polynomial import Polynomial
 from numpy.typing import NDArray
 
-from dewcode.recognition.networks import CROP_HEIGHT
-
+# The network marks only a line's core, a strip of about a third of its height.
 CORE_THRESHOLD = 0.3
+# PaddleOCR's "unclip ratio", which restores a line's height from its core.
+CORE_EXPANSION_RATIO = 1.7
+# In pixels of the probability map.
 MIN_CORE_WIDTH = 6
+MIN_CORE_THICKNESS = 1.5
+# A core with more vertical runs per column than this holds several lines that touch.
+MAX_MEAN_RUN_COUNT = 1.1
+# In line heights.
+POINT_SPACING = 0.5
+MIN_SLOPED_LENGTH = 2
+LENGTH_PER_DEGREE = 4
+MAX_DEGREE = 5
+
+Window = tuple[slice, slice]
 
 
 @dataclass(frozen=True, slots=True, eq=False)
 class TextLine:
-    """A centre line in photo pixels, from left to right, and the thickness of its core."""
+    """Points along the centre of a line or line fragment, from left to right, in pixels."""
 
     xs: NDArray[np.float64]
     ys: NDArray[np.float64]
-    thickness: float
+    height: float
 
     @property
-    def width(self) -> float:
-        return float(self.xs[-1] - self.xs[0])
+    def left(self) -> float:
+        return float(self.xs[0])
+
+    @property
+    def right(self) -> float:
+        return float(self.xs[-1])
+
+    @property
+    def length(self) -> float:
+        """The width, in line heights."""
+        return (self.right - self.left) / self.height
 
 
-def is_text_vertical(probability_map: NDArray[np.float32]) -> bool:
-    mask = probability_map > CORE_THRESHOLD
-    return bool(np.count_nonzero(np.diff(mask, axis=1)) > np.count_nonzero(np.diff(mask, axis=0)))
-
-
-def trace_lines(probability_map: NDArray[np.float32], image: MatLike) -> list[TextLine]:
-    scale_y, scale_x = np.divide(image.shape[:2], probability_map.shape)
+def trace_lines(probability_map: MatLike, image_shape: tuple[int, ...]) -> list[TextLine]:
+    """Return a line for each core, in the coordinates of an image of `image_shape`."""
+    scale_y, scale_x = np.divide(image_shape[:2], probability_map.shape)
     mask = (probability_map > CORE_THRESHOLD).astype(np.uint8)
-    count, labels, stats, _ = cv2.connectedComponentsWithStats(mask, connectivity=4)
-    lines = []
-    for label in range(1, count):
-        left, top, width, height, _ = stats[label]
-        if width < MIN_CORE_WIDTH:
-            continue
-        core = labels[top : top + height, left : left + width] == label
-        thicknesses = core.sum(axis=0)
-        thickness = float(np.median(thicknesses))
-        xs = np.arange(width) + left + 0.5
-        ys = np.arange(height) @ core / thicknesses + top + 0.5
-        degree = 1 if width < 10 * thickness else 2 if width < 25 * thickness else 4
-        ys = Polynomial.fit(xs, ys, degree)(xs)
-        lines.append(TextLine(xs * scale_x, ys * scale_y, thickness * scale_y))
-    return lines
+    _separate_touching_cores(mask)
+    lines = (_fit_line(window, core) for window, core in _find_cores(mask))
+    return [TextLine(line.xs * scale_x, line.ys * scale_y, line.height * scale_y) for line in lines]
 
 
-def rectify_line(image: MatLike, line: TextLine, stretch: float = 1.0) -> MatLike:
-    band_height = 2.0 * line.thickness
-    step = band_height / CROP_HEIGHT
-    xs = np.arange(line.xs[0] - line.thickness, line.xs[-1] + line.thickness, step / stretch)
-    offsets = (np.arange(CROP_HEIGHT) - CROP_HEIGHT / 2) * step
-    map_y = (np.interp(xs, line.xs, line.ys) + offsets[:, None]).astype(np.float32)
-    map_x = np.tile(xs.astype(np.float32), (CROP_HEIGHT, 1))
-    return cv2.remap(image, map_x, map_y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
+def _find_cores(mask: NDArray[np.uint8]) -> Iterator[tuple[Window, NDArray[np.bool_]]]:
+    _, labels, statistics, _ = cv2.connectedComponentsWithStats(mask, connectivity=4)
+    for label, (left, top, width, height, area) in enumerate(statistics[1:].tolist(), start=1):
+        if width >= MIN_CORE_WIDTH and MIN_CORE_THICKNESS <= area / width <= width:
+            window = (slice(top, top + height), slice(left, left + width))
+            yield window, labels[window] == label
+
+
+def _separate_touching_cores(mask: NDArray[np.uint8]) -> None:
+    """Clear the columns at which a core branches, so that each piece lies on one line."""
+    for window, core in _find_cores(mask):
+        run_counts = np.count_nonzero(np.diff(core, axis=0, prepend=False) & core, axis=0)
+        if run_counts.mean() > MAX_MEAN_RUN_COUNT:
+            mask[window][core & (np.gradient(run_counts) != 0)] = 0
+
+
+def _fit_line(window: Window, core: NDArray[np.bool_]) -> TextLine:
+    row_centres, column_centres = (np.arange(axis.start, axis.stop) + 0.5 for axis in window)
+    thicknesses = core.sum(axis=0)
+    thickness = float(np.median(thicknesses))
+    width = len(column_centres)
+    height = thickness * (1 + CORE_EXPANSION_RATIO * width / (width + thickness))
+    length = width / height
+    degree = 0 if length < MIN_SLOPED_LENGTH else math.ceil(length / LENGTH_PER_DEGREE)
+    curve = Polynomial.fit(
+        column_centres, row_centres @ core / thicknesses, min(degree, MAX_DEGREE)
+    )
+    xs = np.linspace(column_centres[0], column_centres[-1], 2 + round(length / POINT_SPACING))
+    return TextLine(xs, curve(xs), height)

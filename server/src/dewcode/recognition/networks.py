@@ -12,6 +12,8 @@ from numpy.typing import NDArray
 # The detection network requires both input sides to be multiples of its stride.
 DETECTION_STRIDE = 32
 CROP_HEIGHT = 48
+# The recognition network outputs one frame for this many columns of a crop.
+FRAME_WIDTH = 8
 CTC_BLANK_INDEX = 0
 
 
@@ -20,10 +22,11 @@ class ModelNotFoundError(FileNotFoundError):
 
 
 @dataclass(frozen=True, slots=True)
-class LineReading:
+class Character:
     text: str
-    # The mean probability of the characters of `text`; 0 if it is empty.
-    confidence: float
+    # The horizontal position in the image that the crop was sampled from.
+    x: float
+    probability: float
 
 
 class TextDetector:
@@ -47,19 +50,20 @@ class TextRecognizer:
         characters = self._session.get_modelmeta().custom_metadata_map["character"].splitlines()
         self._alphabet = ["", *characters, " "]
 
-    def read_crop(self, crop: MatLike) -> LineReading:
-        """Read one straight line, CROP_HEIGHT pixels high, by greedy CTC decoding."""
+    def read_characters(self, crop: MatLike, column_xs: NDArray[np.float64]) -> list[Character]:
+        """Read a straight line, CROP_HEIGHT pixels high, whose columns lie at `column_xs`."""
         probabilities = _run_network(self._session, crop)
+        # Greedy CTC decoding: the best class of each frame, without repeats and blanks.
         class_indices = probabilities.argmax(axis=1)
         is_new_class = np.diff(class_indices, prepend=CTC_BLANK_INDEX) != 0
-        frame_indices = np.flatnonzero(is_new_class & (class_indices != CTC_BLANK_INDEX))
-        if frame_indices.size == 0:
-            return LineReading("", 0.0)
-        character_indices = class_indices[frame_indices]
-        return LineReading(
-            text="".join(self._alphabet[index] for index in character_indices).strip(),
-            confidence=float(probabilities[frame_indices, character_indices].mean()),
-        )
+        return [
+            Character(
+                text=self._alphabet[class_indices[frame_index]],
+                x=float(column_xs[frame_index * FRAME_WIDTH]),
+                probability=float(probabilities[frame_index, class_indices[frame_index]]),
+            )
+            for frame_index in np.flatnonzero(is_new_class & (class_indices != CTC_BLANK_INDEX))
+        ]
 
 
 def _create_session(model_path: Path, thread_count: int) -> onnxruntime.InferenceSession:
