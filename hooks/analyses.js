@@ -1,8 +1,19 @@
-import { skipToken, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  skipToken,
+  useInfiniteQuery,
+  useMutationState,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 
 import { useApi } from '../contexts/SessionContext';
-import { findCachedAnalysis, syncHistoryItem } from '../services/api/analysisCache';
-import { queryKeys, UNFILTERED_HISTORY } from '../services/api/queryKeys';
+import {
+  findCachedAnalysis,
+  removeFromHistory,
+  syncHistoryItem,
+} from '../services/api/analysisCache';
+import { mutationKeys, queryKeys, UNFILTERED_HISTORY } from '../services/api/queryKeys';
 import { isAborted, isRunning } from '../utils/analysisStatus';
 
 export const POLL_INTERVAL_MS = 2000;
@@ -10,26 +21,11 @@ const HISTORY_PAGE_SIZE = 20;
 
 /** Reads one analysis, starting from History's copy, and polls while it is running. */
 export function useAnalysis(analysisId) {
-  const api = useApi();
   const queryClient = useQueryClient();
-
-  async function fetchAnalysis() {
-    const fetchedAt = Date.now();
-    const { data } = await api.GET('/analyses/{analysis_id}', {
-      params: { path: { analysis_id: analysisId } },
-    });
-    const analysis = { ...data, fetchedAt };
-    syncHistoryItem(queryClient, analysis);
-    if (isAborted(analysis)) {
-      // The quota unit was refunded.
-      queryClient.invalidateQueries({ queryKey: queryKeys.account });
-    }
-    return analysis;
-  }
-
+  const fetchAnalysis = useFetchAnalysis();
   return useQuery({
     queryKey: queryKeys.analysis(analysisId),
-    queryFn: fetchAnalysis,
+    queryFn: ({ signal }) => fetchAnalysis(analysisId, signal),
     initialData: () => findCachedAnalysis(queryClient, analysisId),
     staleTime: 0,
     // History's copy is the one that stays current while no screen shows the analysis.
@@ -39,15 +35,57 @@ export function useAnalysis(analysisId) {
   });
 }
 
-/** Reads History a page at a time. `data` is `{ analyses, hiddenCount }`. */
-export function useHistory(filter = UNFILTERED_HISTORY, { enabled = true } = {}) {
+/** Returns a query function that also applies the server's reply to History and the quota. */
+export function useFetchAnalysis() {
   const api = useApi();
+  const queryClient = useQueryClient();
 
-  async function fetchPage({ pageParam: cursor }) {
+  async function requestAnalysis(analysisId) {
+    const fetchedAt = Date.now();
+    try {
+      const { data } = await api.GET('/analyses/{analysis_id}', {
+        params: { path: { analysis_id: analysisId } },
+      });
+      return { ...data, fetchedAt };
+    } catch (error) {
+      if (error.code === 'not_found') {
+        removeFromHistory(queryClient, analysisId);
+      }
+      throw error;
+    }
+  }
+
+  return async function fetchAnalysis(analysisId, signal) {
+    const analysis = await requestAnalysis(analysisId);
+    // The reply to a cancelled query may be older than the edit that cancelled it.
+    if (!signal.aborted) {
+      syncHistoryItem(queryClient, analysis);
+    }
+    if (isAborted(analysis)) {
+      // The quota unit was refunded.
+      queryClient.invalidateQueries({ queryKey: queryKeys.account });
+    }
+    return analysis;
+  };
+}
+
+/**
+ * Reads History a page at a time, without the analyses whose deletion is pending. `data` is
+ * `{ analyses, hiddenCount, pageCount }`.
+ */
+export function useHistory(filter = UNFILTERED_HISTORY) {
+  const api = useApi();
+  const deletedIds = useMutationState({
+    filters: { mutationKey: mutationKeys.analysisDeletion, status: 'pending' },
+    select: ({ state }) => state.variables,
+  });
+
+  async function fetchPage({ pageParam: cursor, signal }) {
     const fetchedAt = Date.now();
     const { searchText: q, favoritesOnly: favorite } = filter;
     const { data: page } = await api.GET('/analyses', {
       params: { query: { q, favorite, cursor, limit: HISTORY_PAGE_SIZE } },
+      signal,
     });
     return { ...page, items: page.items.map((analysis) => ({ ...analysis, fetchedAt })) };
   }
@@ -57,20 +95,34 @@ export function useHistory(filter = UNFILTERED_HISTORY, { enabled = true } = {})
     queryFn: fetchPage,
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
-    enabled,
+    select: useCallback(({ pages }) => flattenPages(pages, deletedIds), [deletedIds]),
   });
 }
 
-/** Tells whether the profile or the blacklist changed after `analysis` was fetched. */
-export function useHasStaleAlerts(analysis) {
+/** Fetches further pages while `isNeeded`. It waits for a refetch, and stops after a failure. */
+export function useNextPageFetch(historyQuery, isNeeded) {
+  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = historyQuery;
+  const shouldFetch = isNeeded && hasNextPage && fetchStatus === 'idle' && !isError;
+  useEffect(() => {
+    if (shouldFetch) {
+      fetchNextPage({ cancelRefetch: false });
+    }
+  }, [shouldFetch, data?.pageCount, fetchNextPage]);
+}
+
+/** Tells whether the profile or the blacklist changed after any of `analyses` was fetched. */
+export function useHasStaleAlerts(...analyses) {
   const { data: changedAt = 0 } = useQuery({
     queryKey: queryKeys.alertCriteriaChangedAt,
     queryFn: skipToken,
   });
-  return analysis.fetchedAt < changedAt;
+  return analyses.some(({ fetchedAt }) => fetchedAt < changedAt);
 }
 
-function flattenPages({ pages }) {
-  return { analyses: pages.flatMap((page) => page.items), hiddenCount: pages[0].hiddenCount };
+function flattenPages(pages, deletedIds) {
+  return {
+    analyses: pages.flatMap((page) => page.items).filter(({ id }) => !deletedIds.includes(id)),
+    hiddenCount: pages[0].hiddenCount,
+    pageCount: pages.length,
+  };
 }

@@ -1,3 +1,7 @@
+import { t } from '../i18n';
+
+const MAX_OTHER_NAME_COUNT = 2;
+
 /**
  * What a blacklist entry refers to: `{ ingredient }` or `{ family }`. An entry is also a target.
  *
@@ -13,6 +17,19 @@ export function getTargetKey({ ingredient, family }) {
 
 export function getTargetName({ ingredient, family }) {
   return family?.name ?? ingredient.inciName;
+}
+
+/** Returns the line under `title`, the name by which a row shows the target. */
+export function describeTarget({ ingredient, family }, title) {
+  if (family) {
+    return t('blacklist.family.subtitle');
+  }
+  const otherNames = [ingredient.inciName, ...ingredient.aliases]
+    .filter((name) => name.toLowerCase() !== title.toLowerCase())
+    .slice(0, MAX_OTHER_NAME_COUNT);
+  return otherNames.length > 0
+    ? t('blacklist.otherNames', { names: otherNames.join(', ') })
+    : ingredient.function;
 }
 
 export function findEntry(entries, target) {

@@ -1,6 +1,6 @@
 /** Keeps the copies of an analysis, in its own query and in History's pages, in agreement. */
 import { queryKeys } from './queryKeys';
-import { isAborted } from '../../utils/analysisStatus';
+import { isAborted, isRunning } from '../../utils/analysisStatus';
 
 /** @returns {import('./schema').AnalysisRead[]} */
 export function listCachedAnalyses(queryClient) {
@@ -10,8 +10,10 @@ export function listCachedAnalyses(queryClient) {
     .flatMap((page) => page.items);
 }
 
+/** Returns the most recently fetched copy, because an unused filter's list can be outdated. */
 export function findCachedAnalysis(queryClient, analysisId) {
-  return listCachedAnalyses(queryClient).find(({ id }) => id === analysisId);
+  const copies = listCachedAnalyses(queryClient).filter(({ id }) => id === analysisId);
+  return copies.sort((first, second) => second.fetchedAt - first.fetchedAt)[0];
 }
 
 export function updateCachedAnalysis(queryClient, analysisId, changes) {
@@ -28,16 +30,20 @@ export function removeFromHistory(queryClient, analysisId) {
 export function syncHistoryItem(queryClient, analysis) {
   if (isAborted(analysis)) {
     removeFromHistory(queryClient, analysis.id);
-    return;
+  } else if (findCachedAnalysis(queryClient, analysis.id)) {
+    updateHistoryItems(queryClient, (items) =>
+      items.map((item) => (item.id === analysis.id ? analysis : item)),
+    );
+  } else if (!isRunning(analysis)) {
+    queryClient.invalidateQueries({ queryKey: queryKeys.histories });
   }
-  updateHistoryItems(queryClient, (items) =>
-    items.map((item) => (item.id === analysis.id ? analysis : item)),
-  );
 }
 
 /** Call after a change to the profile or the blacklist, which the server applies to every result. */
-export function invalidateAlerts(queryClient) {
+export async function invalidateAlerts(queryClient) {
   queryClient.setQueryData(queryKeys.alertCriteriaChangedAt, Date.now());
+  // Invalidation alone would keep a first fetch that started before the change.
+  await queryClient.cancelQueries({ queryKey: queryKeys.analyses });
   queryClient.invalidateQueries({ queryKey: queryKeys.analyses });
 }
 

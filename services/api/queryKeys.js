@@ -8,6 +8,7 @@ export const queryKeys = {
 
   analyses: ['analyses'],
   analysis: (analysisId) => ['analyses', 'detail', analysisId],
+  analysisPoll: (analysisId) => ['analyses', 'poll', analysisId],
   histories: ['analyses', 'history'],
   history: (filter = UNFILTERED_HISTORY) => ['analyses', 'history', filter],
 

@@ -16,10 +16,13 @@ export function packHistoryPage(page) {
 }
 
 export function unpackHistoryPage({ page, ingredientsById }) {
-  return mapEntries(page, (entry) => ({
-    ...entry,
-    ingredient: entry.matched ? ingredientsById[entry.ingredientId] : null,
-  }));
+  return mapEntries(page, (entry) => {
+    const ingredient = entry.matched ? ingredientsById[entry.ingredientId] : null;
+    if (ingredient === undefined) {
+      throw new Error(`ingredientsById has no key ${entry.ingredientId}`);
+    }
+    return { ...entry, ingredient };
+  });
 }
 
 function mapEntries(page, mapEntry) {

@@ -20,8 +20,16 @@ export const blacklistHandlers = {
   list_blacklist_entries: (state) => state.blacklist.map(serializeBlacklistEntry),
 
   add_blacklist_entry(state, { body }) {
-    state.blacklist.unshift(createBlacklistEntry(body));
-    return serializeBlacklistEntry(state.blacklist[0]);
+    const entry = createBlacklistEntry(body);
+    const existingEntry = state.blacklist.find(
+      ({ ingredientId, familyId }) =>
+        ingredientId === entry.ingredientId && familyId === entry.familyId,
+    );
+    if (existingEntry) {
+      return serializeBlacklistEntry(existingEntry);
+    }
+    state.blacklist.unshift(entry);
+    return serializeBlacklistEntry(entry);
   },
 
   delete_blacklist_entry(state, { params }) {

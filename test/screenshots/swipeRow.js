@@ -1,0 +1,9 @@
+const SWIPE_DISTANCE = 120;
+
+export async function swipeRowLeft(page, row) {
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 - SWIPE_DISTANCE, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+}
