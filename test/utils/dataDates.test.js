@@ -1,0 +1,9 @@
+import { formatDataDate } from '../../utils/dataDates';
+
+test.each([
+  ['2025', /^2025$/],
+  ['2025-12', /^Dec 2025$/],
+  ['2026-08-01', /^(1 Aug|Aug 1,) 2026$/],
+])('formatDataDate keeps the precision of %s', (isoDate, expectedPattern) => {
+  expect(formatDataDate(isoDate)).toMatch(expectedPattern);
+});
