@@ -13,6 +13,7 @@ import { listWarnings } from '../utils/analysisWarnings';
 import { formatScanDate } from '../utils/dates';
 import { getProductName } from '../utils/productName';
 import { getScoreAppearance } from '../utils/scoreBands';
+import { joinDetails, joinSentences } from '../utils/textFormat';
 import { colors, radii, spacing } from '../utils/theme';
 
 const RING_SIZE = 46;
@@ -28,7 +29,7 @@ export function AnalysisRow({ analysis, trailing, ...touchableProps }) {
 
   return (
     <Touchable
-      aria-label={spokenParts.filter(Boolean).join('. ')}
+      aria-label={joinSentences(spokenParts)}
       onPress={() => router.navigate(href)}
       style={styles.row}
       {...touchableProps}
@@ -78,7 +79,7 @@ function describeFinishedAnalysis(analysis) {
   return {
     href: `/analysis/${analysis.id}`,
     leading: <ScoreRing analysis={analysis} size={RING_SIZE} />,
-    caption: tags.length > 0 ? date : `${date} · ${ingredientCount}`,
+    caption: joinDetails([date, tags.length === 0 && ingredientCount]),
     tags,
     spokenDetails: [
       ...warnings.map(({ label, spokenLabel = label }) => spokenLabel),

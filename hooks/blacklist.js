@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 
 import { useApi } from '../contexts/SessionContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { ignoreNotFound } from '../services/api/ApiError';
 import { invalidateAlerts } from '../services/api/analysisCache';
 import { mutationKeys, queryKeys } from '../services/api/queryKeys';
 import { addEntry, findEntry, removeEntry } from '../utils/blacklistEntries';
@@ -91,10 +92,4 @@ function useBlacklistChange(applyChange, sendChange) {
       queryClient.invalidateQueries({ queryKey: queryKeys.blacklist });
     },
   });
-}
-
-function ignoreNotFound(error) {
-  if (error.code !== 'not_found') {
-    throw error;
-  }
 }

@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
 import { memo, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useTabListProps } from '../../hooks/useTabListProps';
 import { describeTarget, getTargetKey } from '../../utils/blacklistEntries';
+import { openIngredientCard } from '../../utils/ingredientNavigation';
+import { NAME_LINE_LIMIT } from '../../utils/textFormat';
 import { spacing } from '../../utils/theme';
 import { ListRow } from '../ListRow';
 import { RowGroupItem } from '../RowGroupItem';
@@ -50,7 +51,7 @@ const EntryRow = memo(function BlacklistEntryRow({ entry, openRowRef, onOpenFami
     if (entry.family) {
       onOpenFamily(entry);
     } else {
-      router.navigate(`/ingredient/${entry.ingredientId}`);
+      openIngredientCard(entry.ingredient.id);
     }
   }
 
@@ -62,6 +63,7 @@ const EntryRow = memo(function BlacklistEntryRow({ entry, openRowRef, onOpenFami
         <ListRow
           icon={entry.family ? 'layers-outline' : 'ban-outline'}
           title={entry.label}
+          titleLineLimit={NAME_LINE_LIMIT}
           subtitle={describeTarget(entry, entry.label)}
           onPress={openEntry}
           {...rowProps}

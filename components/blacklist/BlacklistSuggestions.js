@@ -7,6 +7,7 @@ import {
   getTargetName,
 } from '../../utils/blacklistEntries';
 import { listSuggestions } from '../../utils/blacklistSuggestions';
+import { NAME_LINE_LIMIT } from '../../utils/textFormat';
 import { colors } from '../../utils/theme';
 import { RowGroup } from '../Card';
 import { EmptyState } from '../EmptyState';
@@ -59,6 +60,7 @@ function SuggestionRow({ target, isListed, onAdd }) {
         icon="checkmark"
         tone="neutral"
         title={name}
+        titleLineLimit={NAME_LINE_LIMIT}
         subtitle={t('blacklist.suggestions.alreadyListed')}
       />
     );
@@ -70,6 +72,7 @@ function SuggestionRow({ target, isListed, onAdd }) {
       accessibilityHint={subtitle}
       icon={target.family ? 'layers-outline' : 'flask-outline'}
       title={name}
+      titleLineLimit={NAME_LINE_LIMIT}
       subtitle={subtitle}
       trailing={<Icon name="add-circle-outline" size={24} color={colors.primaryText} />}
       hasChevron={false}

@@ -1,20 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useHasStaleAlerts, useHistory } from '../../hooks/analyses';
+import { useHistory } from '../../hooks/analyses';
 import { t } from '../../i18n';
 import { isFilterActive } from '../../utils/historyList';
 import { MAX_PRODUCT_NAME_LENGTH } from '../../utils/productName';
 import { spacing } from '../../utils/theme';
 import { Chip } from '../Chip';
-import { Notice } from '../Notice';
 import { OfflineBanner } from '../OfflineBanner';
 import { PageHeading } from '../PageHeading';
 import { SearchField } from '../SearchField';
+import { StaleAlertsBanner } from '../StaleAlertsBanner';
 import { WrappingRow } from '../WrappingRow';
 
 export function HistoryHeader({ history, filter, onFilterChange, selection }) {
   const scanCount = useHistory().data?.analyses.length;
-  const hasStaleAlerts = useHasStaleAlerts(...history.analyses);
   return (
     <View style={styles.header}>
       <WrappingRow style={styles.titleRow}>
@@ -22,7 +21,7 @@ export function HistoryHeader({ history, filter, onFilterChange, selection }) {
         {(scanCount > 0 || selection.isActive) && <CompareChip selection={selection} />}
       </WrappingRow>
       <OfflineBanner />
-      {hasStaleAlerts && !history.query.isFetching && <Notice message={t('history.staleAlerts')} />}
+      <StaleAlertsBanner analyses={history.analyses} isFetching={history.query.isFetching} />
       {(scanCount !== 0 || isFilterActive(filter)) && (
         <FilterControls filter={filter} onFilterChange={onFilterChange} />
       )}

@@ -24,6 +24,10 @@ function captureSearch(name, searchText, expectedText) {
 
 captureBlacklist('list', {}, (page) => page.getByText('You avoid'));
 
+captureBlacklist('long-name', { blacklist: [{ ingredientId: 'long-name' }, ...ENTRIES] }, (page) =>
+  page.getByText('You avoid'),
+);
+
 captureBlacklist('empty', { blacklist: [] }, (page) => page.getByText('What do you avoid?'));
 
 captureSearch('suggestions', 'retin', 'Retinol');

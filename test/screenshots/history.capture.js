@@ -132,6 +132,15 @@ captureHistory('retry-banner', {}, async (page, server) => {
   return page.getByText("We can't reach Dewcode");
 });
 
+captureHistory('stale-alerts', {}, async (page, server) => {
+  await page.getByText('Night cream').waitFor();
+  server.failOperation('list_analyses', 503, 'database_unavailable');
+  await page.getByRole('tab', { name: 'Blacklist' }).click();
+  await page.getByRole('button', { name: 'Add Silicones' }).click();
+  await page.getByRole('tab', { name: 'History' }).click();
+  return page.getByRole('alert');
+});
+
 captureHistory('offline', {}, async (page) => {
   await page.getByText('Night cream').waitFor();
   await page.context().setOffline(true);
