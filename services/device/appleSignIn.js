@@ -1,6 +1,19 @@
-import * as AppleAuthentication from 'expo-apple-authentication';
+import { isAvailableAsync, signInAsync } from 'expo-apple-authentication';
 
 export const appleSignIn = {
-  checkAvailability: AppleAuthentication.isAvailableAsync,
-  requestCredential: (nonce) => AppleAuthentication.signInAsync({ nonce }),
+  checkAvailability: isAvailableAsync,
+
+  /** Resolves to `{ identityToken, authorizationCode }`, or to null if the user cancels. */
+  async requestCredential(nonce) {
+    try {
+      // No scope is requested, because the account needs neither a name nor an email address.
+      const { identityToken, authorizationCode } = await signInAsync({ nonce });
+      return { identityToken, authorizationCode };
+    } catch (error) {
+      if (error.code === 'ERR_REQUEST_CANCELED') {
+        return null;
+      }
+      throw error;
+    }
+  },
 };
