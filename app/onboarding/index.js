@@ -51,11 +51,15 @@ export default function OnboardingScreen() {
             icon="shield-checkmark-outline"
             title={t('onboarding.neutral.title')}
             subtitle={t('onboarding.neutral.subtitle')}
+            accessibilityHint={t('about.sources.name')}
+            onPress={() => router.navigate('/about/sources')}
           />
           <ListRow
             icon="lock-closed-outline"
             title={t('onboarding.private.title')}
             subtitle={t('onboarding.private.subtitle')}
+            accessibilityHint={t('about.privacy.name')}
+            onPress={() => router.navigate('/about/privacy')}
           />
         </RowGroup>
         <View style={styles.actions}>
