@@ -1,9 +1,9 @@
 """Finds every span of a label that could be a name. Spans overlap; segmentation chooses."""
 
 import math
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import pairwise, product
 from typing import NamedTuple
 
 from rapidfuzz import fuzz
@@ -28,6 +28,8 @@ WINDOW_STEP = 35
 WINDOW_MARGIN = 8
 NAMES_PER_WINDOW = 40
 MIN_ALIGNMENT_SCORE = 65
+CHARACTERS_PER_SLIP = 7
+MAX_SLIP_COUNT = 2
 
 
 class Candidate(NamedTuple):
@@ -78,8 +80,7 @@ def find_candidates(label: LabelText, name_index: NameIndex) -> list[Candidate]:
         for start, end in _generate_windows(view, settled_indexes)
     }
     for view, start, end in windows.values():
-        for name in name_index.find_contained_names(view.key[start:end], NAMES_PER_WINDOW):
-            candidates += _find_misspelled(view, start, end, name, name_index)
+        candidates += _find_misspelled(view, start, end, name_index)
     return list(dict.fromkeys(candidates))
 
 
@@ -116,29 +117,52 @@ def _generate_windows(view: KeyView, settled_indexes: set[int]) -> Iterator[tupl
             yield window_start, min(window_start + WINDOW_LENGTH, end)
 
 
-def _find_misspelled(
-    view: KeyView, window_start: int, window_end: int, name: Name, name_index: NameIndex
-) -> Iterator[Candidate]:
+def _find_misspelled(view: KeyView, start: int, end: int, name_index: NameIndex) -> list[Candidate]:
+    window_key = view.key[start:end]
+    names = name_index.find_contained_names(window_key, NAMES_PER_WINDOW)
+    # Most windows are one name with a slip, and then need no search within them.
+    max_distance = min(len(window_key) // CHARACTERS_PER_SLIP, MAX_SLIP_COUNT)
+    whole_spans = [
+        (start, end, name)
+        for name in names
+        if Levenshtein.distance(name.key, window_key) <= max_distance
+    ]
+    inner_spans = ((*span, name) for name in names for span in _align_name(view, start, end, name))
+    return _verify_spans(view, whole_spans, name_index) or _verify_spans(
+        view, inner_spans, name_index
+    )
+
+
+def _align_name(
+    view: KeyView, window_start: int, window_end: int, name: Name
+) -> list[tuple[int, int]]:
+    """Return the spans near the best alignment of `name` that are few enough edits from it."""
     offset = max(window_start - WINDOW_MARGIN, 0)
     window_key = view.key[offset : window_end + WINDOW_MARGIN]
     alignment = fuzz.partial_ratio_alignment(name.key, window_key, score_cutoff=MIN_ALIGNMENT_SCORE)
     if alignment is None:
-        return
+        return []
     max_cost = calculate_max_edit_cost(name, is_typed=view.label.is_typed)
-    max_edit_count = int(max_cost / SIMILAR_PAIR_COST)
+    starts = _list_nearby_cuts(view, offset + alignment.dest_start, math.ceil(max_cost))
     ends = _list_nearby_cuts(view, offset + alignment.dest_end, math.ceil(max_cost))
-    for start in _list_nearby_cuts(view, offset + alignment.dest_start, math.ceil(max_cost)):
-        for end in ends:
-            span_key = view.key[start:end]
-            # A valid name is never corrected into another.
-            if (
-                name_index.get_name(span_key)
-                or Levenshtein.distance(name.key, span_key) > max_edit_count
-            ):
-                continue
+    return [
+        (start, end)
+        for start, end in product(starts, ends)
+        if SIMILAR_PAIR_COST * Levenshtein.distance(name.key, view.key[start:end]) <= max_cost
+    ]
+
+
+def _verify_spans(
+    view: KeyView, spans: Iterable[tuple[int, int, Name]], name_index: NameIndex
+) -> list[Candidate]:
+    candidates = []
+    for start, end, name in spans:
+        # A valid name is never corrected into another.
+        if name_index.get_name(view.key[start:end]) is None:
             edit_cost = calculate_edit_cost(name, view.get_span(start, end), name_index)
             if math.isfinite(edit_cost):
-                yield view.create_candidate(start, end, name, edit_cost)
+                candidates.append(view.create_candidate(start, end, name, edit_cost))
+    return candidates
 
 
 def _list_nearby_cuts(view: KeyView, center: int, radius: int) -> list[int]:

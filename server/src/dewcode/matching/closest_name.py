@@ -34,12 +34,13 @@ def find_closest_ingredient_id(key: str, name_index: NameIndex) -> str | None:
 
 
 def _is_similar(key: str, name: Name, name_index: NameIndex) -> bool:
+    stem, name_stem = (text[: name_index.measure_stem(text)] for text in (key, name.key))
     return (
         name.ingredient_id is not None
         and measure_key(name.key) >= MIN_KEY_LENGTH
         and fuzz.ratio(key, name.key) >= MIN_WHOLE_SCORE
         and max(fuzz.ratio(key, name.key), fuzz.partial_ratio(key, name.key)) >= MIN_PARTIAL_SCORE
-        and fuzz.partial_ratio(key, name.key[: name_index.measure_stem(name.key)]) >= MIN_STEM_SCORE
+        and fuzz.partial_ratio(stem, name_stem) >= MIN_STEM_SCORE
     )
 
 

@@ -4,11 +4,16 @@ import re
 from collections.abc import Iterable
 
 from dewcode.matching.keywords import Role
+from dewcode.matching.label_text import LabelText
+from dewcode.matching.name_index import NameIndex
 from dewcode.matching.names import Name
 from dewcode.matching.normalization import build_key
 from dewcode.matching.segments import Segment
 
 COLOR_INDEX_NAME = re.compile(r"CI (\d{5})")
+KATAKANA = re.compile("[ァ-ヶｦ-ﾝ]")
+# China follows the US, whose Yellow 5 is CI 19140. Japan has its own numbers.
+JAPANESE_COLORANT_KEYS = {build_key("黄5"): build_key("CI 15985")}
 IRON_OXIDES_ID = "iron-oxides"
 IRON_OXIDE_PIGMENT_IDS = frozenset({"ci-77489", "ci-77491", "ci-77492", "ci-77499"})
 
@@ -21,8 +26,18 @@ def list_bare_number_names(names: Iterable[Name]) -> list[Name]:
     ]
 
 
-def resolve_colorants(segments: list[Segment]) -> list[Segment]:
+def resolve_colorants(
+    label: LabelText, segments: list[Segment], name_index: NameIndex
+) -> list[Segment]:
+    if KATAKANA.search(label.printed_text):
+        segments = [_apply_japanese_number(segment, name_index) for segment in segments]
     return _replace_iron_oxides(_reject_stray_numbers(segments))
+
+
+def _apply_japanese_number(segment: Segment, name_index: NameIndex) -> Segment:
+    if segment.name and segment.name.key in JAPANESE_COLORANT_KEYS:
+        return segment._replace(name=name_index.get_name(JAPANESE_COLORANT_KEYS[segment.name.key]))
+    return segment
 
 
 def _reject_stray_numbers(segments: list[Segment]) -> list[Segment]:

@@ -51,7 +51,8 @@ KEYWORDS = {
         製造販売元, 内容量, 사용방법, 사용법, 주의사항, 제조업자"""
     ),
     Role.NEGATION_PREFIX: _split_phrases(
-        """∅, free from, free of, without, no, no added, does not contain, contains no, sans,
+        """∅, free from, free of, without, no, no added, does not contain, contains no,
+        does not use, sans,
         ohne, frei von, sin, libre de, senza, sem, zonder, bez, 不含, 无添加, 不添加"""
     ),
     Role.NEGATION_SUFFIX: _split_phrases("free, frei, vrij, フリー, 不使用, 무첨가"),

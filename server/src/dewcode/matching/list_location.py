@@ -43,14 +43,14 @@ def locate_list(
 def _is_list(label: LabelText, run: Run) -> bool:
     if run.has_heading:
         return run.ingredient_count > 0
-    is_informal = _is_in_sentence(label, run) or not (label.is_typed or _has_separator(label, run))
+    is_informal = run.is_in_sentence(label) or not (label.is_typed or _has_separator(label, run))
     return run.ingredient_count >= (
         MIN_INFORMAL_INGREDIENT_COUNT if is_informal else MIN_SEPARATED_INGREDIENT_COUNT
     )
 
 
 def _is_short_list(label: LabelText, run: Run) -> bool:
-    if _is_in_sentence(label, run):
+    if run.is_in_sentence(label):
         is_first_sentence = run.preamble[0].start == 0
         return (
             label.is_typed
@@ -66,15 +66,6 @@ def _has_separator(label: LabelText, run: Run) -> bool:
     return any(label.has_separator(segment.end) for segment in run.segments)
 
 
-def _is_in_sentence(label: LabelText, run: Run) -> bool:
-    """Return whether the run continues a phrase such as "enriched with"."""
-    if not run.preamble or run.has_heading:
-        return False
-    start = run.segments[0].start
-    is_wrapped = label.starts_line(start) and label.is_lowercase(start)
-    return label.boundaries[start] <= Boundary.SPACE or is_wrapped
-
-
 def _is_open(label: LabelText, run: Run) -> bool:
     """Return whether a trailing separator promises more entries."""
     return label.has_separator(run.segments[-1].end)
@@ -88,7 +79,7 @@ def _begins_list(label: LabelText, run: Run, list_run: Run) -> bool:
     if run.has_heading and not list_run.preamble:
         return True
     min_count = _get_min_joining_count(label, run, list_run)
-    return run.ingredient_count >= min_count and not _is_in_sentence(label, run)
+    return run.ingredient_count >= min_count and not run.is_in_sentence(label)
 
 
 def _find_continuation_indexes(label: LabelText, runs: list[Run], list_index: int) -> list[int]:
@@ -106,7 +97,7 @@ def _find_continuation_indexes(label: LabelText, runs: list[Run], list_index: in
             return []
         if run.ingredient_count:
             min_count = _get_min_joining_count(label, list_run, run)
-            is_sentence = _is_in_sentence(label, run) and not _is_open(label, list_run)
+            is_sentence = run.is_in_sentence(label) and not _is_open(label, list_run)
             is_joined = run.ingredient_count >= min_count and not is_sentence
             return [*unknown_indexes, index] if is_joined else []
         if not run.preamble:

@@ -1,7 +1,9 @@
 """Exact and approximate lookup of names by key."""
 
 import re
+import unicodedata
 from bisect import bisect_right
+from collections import Counter
 from collections.abc import Iterable, Iterator
 
 import numpy as np
@@ -14,14 +16,16 @@ from dewcode.matching.names import Name
 from dewcode.matching.normalization import build_key, measure_key
 from dewcode.matching.trigram_index import TrigramIndex
 
-WORD = re.compile(r"[A-Za-z]{3,}")
-MIN_SHARED_TRIGRAM_RATIO = 0.55
+MIN_SHARED_TRIGRAM_RATIO = 0.45
 MIN_FRAGMENT_TRIGRAM_RATIO = 0.3
 # Added to a name's ratio per unit of log frequency, so that frequent names survive more damage.
 FREQUENCY_RATIO_BONUS = 0.05
 # A stem is a name without the ending that it shares with this many others.
 MIN_GENERIC_SUFFIX_COUNT = 50
 MIN_GENERIC_SUFFIX_LENGTH = 5
+WORD = re.compile(r"[a-z]{3,}")
+# A word in fewer names may be a typing error of a source.
+MIN_WORD_COUNT = 3
 
 
 class NameIndex:
@@ -39,10 +43,7 @@ class NameIndex:
         }
         self.prefixes = AffixIndex(inci_frequencies, is_reversed=False)
         self.suffixes = AffixIndex(inci_frequencies, is_reversed=True)
-        inci_text = " ".join(
-            name.text for name in self._names_by_key.values() if name.text.isascii()
-        )
-        self.word_keys = frozenset(map(build_key, set(WORD.findall(inci_text))))
+        self.word_keys = _collect_word_keys(self._names_by_key.values())
         self._max_key_length = max(map(len, self._keys))
         self._trigrams = TrigramIndex(self._keys)
         frequencies = np.array([self._names_by_key[key].frequency for key in self._keys])
@@ -55,9 +56,10 @@ class NameIndex:
 
     def resolve_homograph(self, name: Name, printed_text: str) -> Name:
         """Choose among the names with one key, such as PEG/PPG-1/25 and PEG/PPG-12/5."""
+        printed_text = unicodedata.normalize("NFKC", printed_text).casefold()
         return max(
             self._homographs.get(name.key, [name]),
-            key=lambda homograph: fuzz.ratio(homograph.text.casefold(), printed_text.casefold()),
+            key=lambda homograph: fuzz.ratio(homograph.text.casefold(), printed_text),
         )
 
     def find_names_at(self, key: str, start: int) -> Iterator[Name]:
@@ -81,7 +83,7 @@ class NameIndex:
     def find_containing_names(self, key: str, limit: int) -> list[Name]:
         """Return the `limit` names most likely to contain `key`, which may be a fragment."""
         trigram_count = measure_key(key)
-        shared_counts = np.minimum(self._trigrams.count_shared_trigrams(key), trigram_count)
+        shared_counts = self._trigrams.count_shared_trigrams(key)
         indexes = np.flatnonzero(shared_counts > MIN_FRAGMENT_TRIGRAM_RATIO * trigram_count)
         return self._rank_names(indexes, shared_counts[indexes] / trigram_count, limit)
 
@@ -107,3 +109,10 @@ class NameIndex:
     ) -> list[Name]:
         order = np.argsort(-(ratios + self._ratio_bonuses[indexes]), kind="stable")
         return [self._names_by_key[self._keys[index]] for index in indexes[order[:limit]]]
+
+
+def _collect_word_keys(names: Iterable[Name]) -> frozenset[str]:
+    word_counts = Counter(WORD.findall(" ".join(name.text for name in names).lower()))
+    return frozenset(
+        build_key(word) for word, count in word_counts.items() if count >= MIN_WORD_COUNT
+    )

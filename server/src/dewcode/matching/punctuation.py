@@ -56,7 +56,8 @@ REPLACEMENTS = tuple(
         (r" & ", ";"),
         # Between the numbers of "1,2-Hexanediol", "PEG/PPG-18/18" and "Pigment Red 57:1".
         (r"(?<=\b\d),(?=\d[-,])|(?<=\d)[/:](?=\d\d?\b)", "-"),
-        # The full stop of an abbreviation.
+        # The full stops of abbreviations.
+        (r"(?<=\b[a-z])\.(?=[a-z]\b)", "-"),
         (r"(?:(?<=\b(?:no|st))|(?<=\b(?:vit|var|ext)))\.(?= )", " "),
         (r"(?<=denat)\.(?= )", ";"),
     )

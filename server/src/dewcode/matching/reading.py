@@ -48,7 +48,8 @@ def read_label(
     label: LabelText, name_index: NameIndex, *, is_continuation: bool = False
 ) -> Reading:
     """With `is_continuation`, a few names are enough: another photo shows that there is a list."""
-    segments = mark_prose(label, resolve_colorants(segment_label(label, name_index)))
+    segments = resolve_colorants(label, segment_label(label, name_index), name_index)
+    segments = mark_prose(label, segments)
     segments = group_segments(label, segments, name_index)
     runs = split_runs(label, segments, name_index)
     entries = [

@@ -33,6 +33,14 @@ class Run:
     def follows_role(self, role: Role) -> bool:
         return any(segment.role is role for segment in self.preamble)
 
+    def is_in_sentence(self, label: LabelText) -> bool:
+        """Return whether the run continues a phrase such as "enriched with"."""
+        if not self.preamble or self.has_heading:
+            return False
+        start = self.segments[0].start
+        is_wrapped = label.starts_line(start) and label.is_lowercase(start)
+        return label.boundaries[start] <= Boundary.SPACE or is_wrapped
+
 
 def split_runs(label: LabelText, segments: list[Segment], name_index: NameIndex) -> list[Run]:
     list_boundary = _find_list_boundary(label, segments)
@@ -43,11 +51,7 @@ def split_runs(label: LabelText, segments: list[Segment], name_index: NameIndex)
             preamble.append(segment)
         elif preamble and _translates_heading(label, preamble[-1], segment):
             preamble.append(segment.convert_to(preamble[-1].role))
-        elif (
-            preamble
-            or not runs
-            or _ends_run(label, runs[-1].segments[-1], segment, list_boundary, name_index)
-        ):
+        elif preamble or not runs or _ends_run(label, runs[-1], segment, list_boundary, name_index):
             runs.append(Run(preamble, [segment]))
             preamble = []
         else:
@@ -76,13 +80,20 @@ def _translates_heading(label: LabelText, heading: Segment, segment: Segment) ->
 
 
 def _ends_run(
-    label: LabelText, left: Segment, right: Segment, list_boundary: Boundary, name_index: NameIndex
+    label: LabelText, run: Run, segment: Segment, list_boundary: Boundary, name_index: NameIndex
 ) -> bool:
-    boundary = get_boundary_between(label, left, right)
-    if boundary is Boundary.SENTENCE and left.ingredient_id:
-        # Before another name, even a garbled one, a full stop is a misread comma.
-        is_footnote = "*" in label.get_punctuation(right.start)
-        key = label.key[right.start : right.end]
-        if right.ingredient_id or (not is_footnote and find_closest_ingredient_id(key, name_index)):
-            return False
-    return boundary > list_boundary
+    boundary = get_boundary_between(label, run.segments[-1], segment)
+    punctuation = label.get_punctuation(segment.start)
+    if boundary is Boundary.SENTENCE and run.is_in_sentence(label) and "\n" in punctuation:
+        return True
+    if boundary <= list_boundary:
+        return False
+    if boundary is not Boundary.SENTENCE or not run.segments[-1].ingredient_id:
+        return True
+    # Before another name, even a garbled one, a full stop is a misread comma.
+    if segment.ingredient_id:
+        return False
+    is_footnote = "*" in punctuation
+    return is_footnote or not find_closest_ingredient_id(
+        label.key[segment.start : segment.end], name_index
+    )

@@ -30,8 +30,9 @@ EDGE_PENALTIES = {
 }
 # An exact name of whole words is a match however short it is.
 MIN_WHOLE_WORD_SCORE = 0.1
-# So is a name this frequent that exactly fills a gap: the "BHT" of "PARFUMBHTLIMONENE".
-MIN_GAP_NAME_FREQUENCY = 20
+# So are frequent names that exactly fill a gap: the "PARFUMBHT" of "GLYCERINPARFUMBHTLIMONENE".
+MIN_SHORT_NAME_FREQUENCY = 20
+MAX_SHORT_NAMES_LENGTH = 16
 
 
 def segment_label(label: LabelText, name_index: NameIndex) -> list[Segment]:
@@ -108,8 +109,23 @@ def _fill_gap(label: LabelText, start: int, end: int, name_index: NameIndex) -> 
     """Return the segments of the text between two chosen candidates."""
     if start == end:
         return []
-    name = name_index.get_name(label.key[start:end])
-    if name and name.frequency >= MIN_GAP_NAME_FREQUENCY and name.key.isascii():
-        return [Segment(start, end, name.role, name)]
+    if end - start <= MAX_SHORT_NAMES_LENGTH and (
+        segments := _find_short_names(label, start, end, name_index)
+    ):
+        return segments
     cuts = [index for index in range(start + 1, end) if label.boundaries[index] >= Boundary.SLASH]
     return [Segment(*span, Role.UNKNOWN) for span in pairwise([start, *cuts, end])]
+
+
+def _find_short_names(
+    label: LabelText, start: int, end: int, name_index: NameIndex
+) -> list[Segment]:
+    """Return frequent INCI names that fill the span exactly, or none."""
+    for name in name_index.find_names_at(label.key[start:end], 0):
+        if name.is_alias or name.frequency < MIN_SHORT_NAME_FREQUENCY:
+            continue
+        segment = Segment(start, start + len(name.key), name.role, name)
+        remaining_segments = _find_short_names(label, segment.end, end, name_index)
+        if remaining_segments or segment.end == end:
+            return [segment, *remaining_segments]
+    return []

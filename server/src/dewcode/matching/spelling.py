@@ -15,7 +15,7 @@ from dewcode.matching.normalization import build_key
 
 # Key characters that OCR or a typist exchanges. In a key, "l" also stands for "i" and "1".
 SIMILAR_LETTERS = "lt lj lf lr ft fe fp cg ce co eo ae ao od oq og gq uv vy un nm nh hb mh rn sz ly"
-SIMILAR_DIGITS = "s5 b8 g6 b6 z2 g9 t7 a4"
+SIMILAR_DIGITS = "s5 b8 g6 z2 g9 t7 a4"
 SIMILAR_PAIRS = frozenset(map(frozenset, f"{SIMILAR_LETTERS} {SIMILAR_DIGITS}".split()))
 SIMILAR_PAIR_COST = 0.6
 
@@ -101,8 +101,9 @@ def _replaces_valid_word(name: Name, span: PrintedSpan, name_index: NameIndex) -
 def _is_cut_from_other_name(name: Name, span_key: str, name_index: NameIndex) -> bool:
     """Return whether the span is rather part of a name, as "Sodium Laure" and "Tocopheryl" are."""
     own_weight = 1 + name.frequency
-    is_own_part = name.key.startswith(span_key) or name.key.endswith(span_key)
-    other_weight = name_index.measure_completions(span_key).weight - is_own_part * own_weight
+    other_weight = name_index.measure_completions(span_key).weight
+    if name.key.startswith(span_key) or name.key.endswith(span_key):
+        other_weight -= own_weight + name_index.measure_completions(name.key).weight
     return name.role is Role.INGREDIENT and other_weight > MAX_OTHER_COMPLETION_RATIO * own_weight
 
 

@@ -20,10 +20,13 @@ class TrigramIndex:
         key_indexes = np.repeat(np.arange(len(keys), dtype=np.int32), lengths)
         is_within_key = key_indexes[:-2] == key_indexes[2:]
         buckets = _hash_trigrams("".join(keys))[is_within_key]
-        bucket_sizes = np.bincount(buckets, minlength=1 << BUCKET_BITS)
-        self._postings = key_indexes[:-2][is_within_key][np.argsort(buckets, kind="stable")]
-        self._bucket_starts = np.concatenate(([0], np.cumsum(bucket_sizes)))
-        self.trigram_counts = np.maximum(lengths - TRIGRAM_LENGTH + 1, 1)
+        order = np.argsort(buckets, kind="stable")
+        buckets, postings = buckets[order], key_indexes[:-2][is_within_key][order]
+        # A trigram that a key repeats counts once.
+        is_distinct = (np.diff(buckets, prepend=-1) != 0) | (np.diff(postings, prepend=-1) != 0)
+        self._postings = postings[is_distinct]
+        self._bucket_starts = np.searchsorted(buckets[is_distinct], range((1 << BUCKET_BITS) + 1))
+        self.trigram_counts = np.maximum(np.bincount(self._postings, minlength=len(keys)), 1)
 
     def count_shared_trigrams(self, text: str) -> NDArray[np.intp]:
         """Return, for each key, how many of its trigrams occur in `text`."""
