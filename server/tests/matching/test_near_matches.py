@@ -60,6 +60,10 @@ def test_similar_valid_names_stay_distinct(match_text):
     assert result == ["ethylparaben", "methylparaben", "retinal", "retinol", "squalene"]
 
 
+def test_separated_names_are_not_joined_into_a_third(match_text):
+    assert match_text("Copper, Tripeptide-1") == ["copper", "tripeptide-1"]
+
+
 def test_end_of_a_name_cut_on_the_previous_line_is_not_a_match(match_photos):
     assert "alcohol" not in match_photos("Ingredients: Aqua, Ce\nAlcohol, Urea")
 

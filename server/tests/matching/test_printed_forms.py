@@ -18,6 +18,11 @@ import pytest
         ("Shea (Butyrospermum Parkii) Butter", "butyrospermum-parkii-butter"),
         ("Tocopheryl Acetate (Vitamin E)", "tocopheryl-acetate"),
         ("Vitamin A (Retinyl Palmitate)", "retinyl-palmitate"),
+        ("Salicylic Acid (BHA)", "salicylic-acid"),
+        ("BHA (Salicylic Acid)", "salicylic-acid"),
+        ("Alcohol 70% v/v", "alcohol"),
+        ("PEG-8¹", "peg-8"),
+        ("C.I. 19140", "ci-19140"),
         ("Kaolin/Argile Blanche", "kaolin"),
         ("Iron Oxides (CI 77492)", "ci-77492"),
         ("FD&amp;C Yellow 5", "ci-19140"),
@@ -77,6 +82,10 @@ def test_asian_name_gives_its_inci_ingredient(match_text, printed_name, expected
 )
 def test_colorant_number_follows_the_language_of_the_list(match_text, text, expected_id):
     assert match_text(text) == ["glycerin", expected_id]
+
+
+def test_acronym_in_a_bracketed_list_is_an_ingredient(match_text):
+    assert match_text("Parfum (BHT, Limonene)") == ["parfum", "bht", "limonene"]
 
 
 def test_bare_numbers_after_a_colorant_are_colorants(match_text):

@@ -38,7 +38,9 @@ def _is_similar(key: str, name: Name, name_index: NameIndex) -> bool:
     return (
         name.ingredient_id is not None
         and measure_key(name.key) >= MIN_KEY_LENGTH
-        and fuzz.ratio(key, name.key) >= MIN_WHOLE_SCORE
+        and (
+            fuzz.ratio(key, name.key) >= MIN_WHOLE_SCORE or (name.frequency > 0 and name.key in key)
+        )
         and max(fuzz.ratio(key, name.key), fuzz.partial_ratio(key, name.key)) >= MIN_PARTIAL_SCORE
         and fuzz.partial_ratio(stem, name_stem) >= MIN_STEM_SCORE
     )

@@ -17,6 +17,7 @@ class Role(Enum):
 
 
 HEADING_ROLES = (Role.HEADING, Role.MAY_CONTAIN)
+NEGATION_ROLES = (Role.NEGATION_PREFIX, Role.NEGATION_SUFFIX)
 
 
 def _split_phrases(text: str) -> tuple[str, ...]:
@@ -51,9 +52,9 @@ KEYWORDS = {
         製造販売元, 内容量, 사용방법, 사용법, 주의사항, 제조업자"""
     ),
     Role.NEGATION_PREFIX: _split_phrases(
-        """∅, free from, free of, without, no, no added, does not contain, contains no,
+        """∅, free from, free of, without, no, no added, not contain, contains no,
         does not use, sans,
-        ohne, frei von, sin, libre de, senza, sem, zonder, bez, 不含, 无添加, 不添加"""
+        ohne, frei von, sin, libre de, senza, sem, zonder, bez, 不含, 无, 无添加, 不添加"""
     ),
     Role.NEGATION_SUFFIX: _split_phrases("free, frei, vrij, フリー, 不使用, 무첨가"),
     Role.QUALIFIER: _split_phrases(

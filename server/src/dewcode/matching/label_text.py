@@ -69,6 +69,9 @@ class LabelText:
         is_one_line = all("\n" not in self.get_punctuation(index) for index in range(start, end))
         return is_one_line and self.has_separator(start) and self.has_separator(end)
 
+    def is_whole_note(self, start: int, end: int) -> bool:
+        return all(self.is_in_note[start:end]) and not any(self.is_in_note[end : end + 1])
+
     def is_digit(self, index: int) -> bool:
         return self.printed_text[self.offsets[index]].isdecimal()
 

@@ -15,6 +15,10 @@ class Name(NamedTuple):
     frequency: int = 0
     is_alias: bool = False
 
+    @property
+    def is_acronym(self) -> bool:
+        return self.text.isascii() and self.text.isalpha() and self.text.isupper()
+
 
 def create_ingredient_name(ingredient: IngredientNames, text: str) -> Name:
     is_alias = text != ingredient.inci_name

@@ -50,7 +50,8 @@ def fold_character(character: str) -> str:
     """Return the key characters of `character`: none for punctuation, jamo for Hangul."""
     if character in (UNREADABLE_CHARACTER, MAY_CONTAIN_SIGN, ZERO_PERCENT_SIGN):
         return character
-    if not character.isalnum():
+    is_footnote_number = character.isdigit() and not character.isdecimal()
+    if is_footnote_number or not character.isalnum():
         return ""
     decomposed = unicodedata.normalize("NFKD", character).casefold()
     letters = "".join(filter(str.isalnum, decomposed))

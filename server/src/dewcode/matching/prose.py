@@ -3,7 +3,7 @@
 import re
 
 from dewcode.matching.claims import find_claim_indexes
-from dewcode.matching.keywords import PROSE_WORDS, Role
+from dewcode.matching.keywords import NEGATION_ROLES, PROSE_WORDS, Role
 from dewcode.matching.label_text import LabelText
 from dewcode.matching.punctuation import Boundary
 from dewcode.matching.segments import Segment
@@ -19,7 +19,7 @@ def mark_prose(label: LabelText, segments: list[Segment]) -> list[Segment]:
     marked_segments = list(segments)
     for index, segment in enumerate(segments):
         role = marked_segments[index].role
-        if role in (Role.NEGATION_PREFIX, Role.NEGATION_SUFFIX):
+        if role in NEGATION_ROLES:
             # Inside a list, the word may be misread, so it must not hide the entries after it.
             is_entry = _is_inside_list(label, marked_segments, index)
             for claim_index in find_claim_indexes(label, segments, index, is_entry=is_entry):
@@ -47,7 +47,14 @@ def _is_mention(label: LabelText, segments: list[Segment], index: int) -> bool:
         heading.end
     ):
         return False
-    return label.is_lowercase(heading.start) or segments[index - 1].role is Role.QUALIFIER
+    is_compound_word = (
+        label.boundaries[heading.start] is Boundary.NONE and not label.key[heading.start].isascii()
+    )
+    return (
+        is_compound_word
+        or label.is_lowercase(heading.start)
+        or segments[index - 1].role is Role.QUALIFIER
+    )
 
 
 def _is_inside_list(label: LabelText, segments: list[Segment], index: int) -> bool:

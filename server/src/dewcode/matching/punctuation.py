@@ -46,7 +46,7 @@ INNER_FULL_STOP = re.compile(r"\S{3}\. \S")
 # Fewer lines with no separator, next to lines with one, are a name wrapped in a narrow column.
 MIN_SINGLE_ENTRY_LINE_COUNT = 4
 NUMBER = r"(?:(?<![\d-])\d{1,3}(?:,\d{1,3}){1,2}|(?<!\d)\d{1,7})(?:\.\d{1,7})?"
-QUANTITY = rf"{NUMBER}[^\S\n]?(?:[%％]|(?:pp[mb]|m[lg]|iu/g)(?![a-z]))(?: ?w/[wv])?"
+QUANTITY = rf"{NUMBER}[^\S\n]?(?:[%％]|(?:pp[mb]|m[lg]|iu/g)(?![a-z]))(?: ?[wv]/[wv])?"
 REPLACEMENTS = tuple(
     (re.compile(pattern, re.IGNORECASE), replacement)
     for pattern, replacement in (
@@ -54,11 +54,12 @@ REPLACEMENTS = tuple(
         (r"(?<![\d.,])0 ?%", ZERO_PERCENT_SIGN),
         (QUANTITY, ";"),
         (r" & ", ";"),
+        (r"(?:https?://|www\.)[^\s,;]+", "."),
         # Between the numbers of "1,2-Hexanediol", "PEG/PPG-18/18" and "Pigment Red 57:1".
         (r"(?<=\b\d),(?=\d[-,])|(?<=\d)[/:](?=\d\d?\b)", "-"),
         # The full stops of abbreviations.
         (r"(?<=\b[a-z])\.(?=[a-z]\b)", "-"),
-        (r"(?:(?<=\b(?:no|st))|(?<=\b(?:vit|var|ext)))\.(?= )", " "),
+        (r"(?:(?<=\b(?:no|st|c[il]))|(?<=\b(?:vit|var|ext|c-i)))\.(?=[ \d])", " "),
         (r"(?<=denat)\.(?= )", ";"),
     )
 )

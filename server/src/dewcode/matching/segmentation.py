@@ -5,7 +5,7 @@ from collections import defaultdict
 from itertools import pairwise
 
 from dewcode.matching.candidates import Candidate, find_candidates
-from dewcode.matching.keywords import Role
+from dewcode.matching.keywords import NEGATION_ROLES, Role
 from dewcode.matching.label_text import LabelText
 from dewcode.matching.name_index import NameIndex
 from dewcode.matching.normalization import measure_key
@@ -17,7 +17,6 @@ EDIT_PENALTY = 2.5
 NOTE_CHARACTER_GAIN = 0.8
 MAX_RARITY_PENALTY = 2.5
 FREQUENCY_WEIGHT = 0.3
-# Above MAX_RARITY_PENALTY, so that two separated names are never joined into a third.
 INNER_SEPARATOR_PENALTY = 2.75
 EDGE_PENALTIES = {
     Boundary.INDIVISIBLE: math.inf,
@@ -50,7 +49,8 @@ def segment_label(label: LabelText, name_index: NameIndex) -> list[Segment]:
 def _choose_candidates(label: LabelText, name_index: NameIndex) -> list[Candidate]:
     candidates_by_end = defaultdict(list)
     for candidate in find_candidates(label, name_index):
-        candidates_by_end[candidate.end].append(candidate)
+        if not (label.is_typed and _joins_two_names(label, candidate, name_index)):
+            candidates_by_end[candidate.end].append(candidate)
 
     best_scores = [0.0]
     last_candidates: dict[int, Candidate] = {}
@@ -73,10 +73,23 @@ def _choose_candidates(label: LabelText, name_index: NameIndex) -> list[Candidat
     return chosen_candidates[::-1]
 
 
+def _joins_two_names(label: LabelText, candidate: Candidate, name_index: NameIndex) -> bool:
+    """A typed "Copper, Tripeptide-1" is two ingredients, although it also spells a third."""
+    start, end = candidate.start, candidate.end
+    return any(
+        name_index.get_name(label.key[start:cut]) and name_index.get_name(label.key[cut:end])
+        for cut in range(start + 1, end)
+        if label.boundaries[cut] >= Boundary.SEPARATOR
+        and _count_crossed_separators(label, candidate)
+    )
+
+
 def _score_candidate(label: LabelText, candidate: Candidate) -> float:
     start, end, name, edit_cost = candidate
     edges = (label.boundaries[start], label.boundaries[end])
-    is_whole_words = min(edges) > Boundary.NONE
+    # Chinese and Japanese put no space around a word such as 不含 (without).
+    is_unspaced_word = name.role in NEGATION_ROLES and not name.key.isascii()
+    is_whole_words = min(edges) > (Boundary.INDIVISIBLE if is_unspaced_word else Boundary.NONE)
     crossed_count = _count_crossed_separators(label, candidate)
     is_doubtful = crossed_count or (edit_cost and name.ingredient_id and not name.frequency)
     if is_doubtful and not is_whole_words:

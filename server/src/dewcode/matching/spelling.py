@@ -57,8 +57,7 @@ class Word(NamedTuple):
 
 
 def calculate_max_edit_cost(name: Name, *, is_typed: bool) -> float:
-    is_acronym = name.text.isalpha() and name.text.isupper()
-    if len(name.key) < MIN_CORRECTABLE_LENGTH or (is_acronym and name.text.isascii()):
+    if len(name.key) < MIN_CORRECTABLE_LENGTH or name.is_acronym:
         return 0
     return _get_edit_ratio(name, is_typed=is_typed) * len(name.key)
 

@@ -44,6 +44,10 @@ def is_compound_name(label: LabelText, segment: Segment) -> bool:
     return any(compound_key in key for compound_key in COMPOUND_KEYS)
 
 
+def _is_acronym(segment: Segment) -> bool:
+    return segment.name is not None and segment.name.is_acronym
+
+
 def _is_translation(label: LabelText, segment: Segment) -> bool:
     edges = (label.boundaries[segment.start], label.boundaries[segment.end])
     is_short = segment.end - segment.start <= MAX_TRANSLATION_LENGTH
@@ -56,6 +60,10 @@ def _is_vaguer_name(label: LabelText, segment: Segment, neighbor: Segment) -> bo
     boundary = label.boundaries[max(segment.start, neighbor.start)]
     if not own_id or not neighbor_id or boundary not in (Boundary.SLASH, Boundary.BRACKET):
         return False
+    # The "BHA" of "Salicylic Acid (BHA)" is not the antioxidant of that name.
+    if boundary is Boundary.BRACKET and _is_acronym(segment) and not _is_acronym(neighbor):
+        note = max(segment, neighbor)
+        return label.is_whole_note(note.start, note.end)
     id_prefix = own_id[:RELATED_ID_PREFIX_LENGTH]
     is_related = id_prefix.isalpha() and neighbor_id.startswith(id_prefix) and own_id != neighbor_id
     if is_related and not segment.is_inci_name:
