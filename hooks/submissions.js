@@ -11,7 +11,6 @@ import { t } from '../i18n';
 import { removeFromHistory, updateCachedAnalysis } from '../services/api/analysisCache';
 import { queryKeys } from '../services/api/queryKeys';
 import { createSubmitter } from '../services/scan/submission';
-import { isInputFailure } from '../utils/analysisProgress';
 import { getErrorMessage } from '../utils/errorMessages';
 
 /** Submits `{ photos }` or `{ text }`, then opens Progress directly above the tabs. */
@@ -46,21 +45,10 @@ export function useSubmitAnalysis() {
   };
 }
 
-/** Returns the input that was submitted for the analysis, until the calling screen unmounts. */
-export function useRetainedInput(analysisId, analysis) {
-  const { releaseSubmission } = useScanStore();
+/** Returns the input of the analysis, or null after a relaunch or once its photos are deleted. */
+export function useRetainedInput(analysisId) {
   const { submission } = useScanState();
-  const hasUnusablePhotos = analysis?.inputKind === 'photo' && isInputFailure(analysis);
-
-  useEffect(() => () => releaseSubmission(analysisId), [analysisId, releaseSubmission]);
-
-  useEffect(() => {
-    if (hasUnusablePhotos) {
-      releaseSubmission(analysisId);
-    }
-  }, [analysisId, hasUnusablePhotos, releaseSubmission]);
-
-  return submission?.analysisId === analysisId ? submission.input : null;
+  return submission && submission.analysisId === analysisId ? submission.input : null;
 }
 
 export function useCancelAnalysis(analysisId) {

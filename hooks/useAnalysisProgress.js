@@ -3,6 +3,7 @@ import { useCallback, useEffect } from 'react';
 
 import { POLL_INTERVAL_MS, useAnalysis } from './analyses';
 import { useRetainedInput } from './submissions';
+import { useScanStore } from '../contexts/ScanContext';
 import { isInputFailure } from '../utils/analysisProgress';
 import { isRunning } from '../utils/analysisStatus';
 import { playSelectionHaptic, playSuccessHaptic } from '../utils/haptics';
@@ -17,14 +18,26 @@ export const RESULT_DELAY_MS = 700;
 export function useAnalysisProgress(analysisId) {
   const analysisQuery = useAnalysis(analysisId);
   const analysis = analysisQuery.error?.code === 'not_found' ? undefined : analysisQuery.data;
-  const retainedInput = useRetainedInput(analysisId, analysis);
+  const retainedInput = useRetainedInput(analysisId);
 
+  usePhotoRelease(analysisId, Boolean(analysis && isInputFailure(analysis)));
   useEarlyPoll(Boolean(analysis && isRunning(analysis)), analysisQuery.refetch);
   useStageHaptics(analysis);
   useResultRedirect(analysis);
   useAbortRedirect(analysis, Boolean(retainedInput?.text));
 
   return { analysisQuery, analysis, retainedInput };
+}
+
+/** Deletes the submitted photos on unmount, or as soon as they prove unusable for a retry. */
+function usePhotoRelease(analysisId, isInputUnusable) {
+  const { releaseSubmittedPhotos } = useScanStore();
+  useEffect(() => {
+    if (isInputUnusable) {
+      releaseSubmittedPhotos(analysisId);
+    }
+    return () => releaseSubmittedPhotos(analysisId);
+  }, [analysisId, isInputUnusable, releaseSubmittedPhotos]);
 }
 
 function useEarlyPoll(isEnabled, refetch) {
@@ -65,15 +78,16 @@ function useResultRedirect({ id, status } = {}) {
 
 /** Typed text returns to its editor after a cancellation, or a failure that editing can fix. */
 function useAbortRedirect(analysis, hasRetainedText) {
+  const analysisId = analysis?.id;
   const isCancelled = analysis?.status === 'cancelled';
   const failureCode = analysis && isInputFailure(analysis) ? analysis.errorCode : undefined;
   useFocusEffect(
     useCallback(() => {
       if (hasRetainedText && (isCancelled || failureCode)) {
-        router.replace({ pathname: '/scan/text', params: { failureCode } });
+        router.replace({ pathname: '/scan/text', params: { analysisId, failureCode } });
       } else if (isCancelled) {
         navigateBack();
       }
-    }, [failureCode, hasRetainedText, isCancelled]),
+    }, [analysisId, failureCode, hasRetainedText, isCancelled]),
   );
 }

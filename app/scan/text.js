@@ -5,23 +5,25 @@ import { Button } from '../../components/Button';
 import { NavigationBar } from '../../components/NavigationBar';
 import { ErrorNotice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { PageHeading } from '../../components/PageHeading';
 import { DiscardGuard } from '../../components/scan/DiscardGuard';
 import { ListEditor } from '../../components/scan/ListEditor';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useScanState } from '../../contexts/ScanContext';
-import { useSubmitAnalysis } from '../../hooks/submissions';
+import { useRetainedInput, useSubmitAnalysis } from '../../hooks/submissions';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { t } from '../../i18n';
 import { countExcessCharacters, sanitizeListText } from '../../utils/listText';
 
-/** Progress returns here with the submitted text, and with `failureCode` if it was unusable. */
+/** Progress returns here with the text's `analysisId`, and with `failureCode` if it failed. */
 export default function TextEntryScreen() {
-  const { failureCode } = useLocalSearchParams();
-  const [initialText] = useState(useScanState().submission?.input.text ?? '');
+  const { analysisId, failureCode } = useLocalSearchParams();
+  const [initialText] = useState(useRetainedInput(analysisId)?.text ?? '');
   const [text, setText] = useState(initialText);
   const { submitAnalysis, isBusy, isAccepted, error } = useSubmitAnalysis();
   const isOffline = useIsOffline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const listText = sanitizeListText(text);
   const excessCount = countExcessCharacters(listText);
 
@@ -41,6 +43,7 @@ export default function TextEntryScreen() {
       }
     >
       <ScrollContent>
+        {!isKeyboardVisible && <PageHeading {...t('scan.text.heading')} />}
         <OfflineBanner message={t('scan.text.offline')} />
         <ListEditor
           text={text}

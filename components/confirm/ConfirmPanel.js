@@ -2,10 +2,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { t } from '../../i18n';
+import { getErrorMessage } from '../../utils/errorMessages';
 import { colors, radii, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { ErrorNotice } from '../Notice';
+import { Notice } from '../Notice';
 import { OfflineBanner } from '../OfflineBanner';
 import { WrappingRow } from '../WrappingRow';
 
@@ -24,10 +25,13 @@ export function ConfirmPanel({
 }) {
   const isOffline = useIsOffline();
   const { isBusy, error } = submission;
+  const keptMessage = t('scan.confirm.kept', { count: photoCount });
   return (
     <View style={styles.panel}>
-      {isOffline && <OfflineBanner message={t('scan.confirm.offline')} />}
-      {!isOffline && <ErrorNotice error={error} />}
+      <OfflineBanner message={keptMessage} />
+      {!isOffline && error && (
+        <Notice tone="danger" message={`${getErrorMessage(error)} ${keptMessage}`} />
+      )}
       {!isOffline && !error && <CropInstruction photoCount={photoCount} />}
       <WrappingRow>
         <Button

@@ -6,30 +6,33 @@ import { RowGroup } from '../Card';
 import { ListRow } from '../ListRow';
 import { SectionHeading } from '../SectionHeading';
 import { SkeletonRows } from '../Skeleton';
+import { StaleAlertsBanner } from '../StaleAlertsBanner';
 import { TextButton } from '../TextButton';
 
 const RECENT_SCAN_COUNT = 3;
 
-export function RecentScans({ historyQuery: { data: history, isLoading } }) {
+export function RecentScans({ historyQuery: { data: history, isLoading, isFetching } }) {
   if (history?.analyses.length === 0 && history.hiddenCount === 0) {
     return <FirstScanGuide />;
   }
+  const recentAnalyses = history?.analyses.slice(0, RECENT_SCAN_COUNT) ?? [];
   return (
     <>
       <SectionHeading
         title={t('home.recentScans')}
         action={<TextButton label={t('home.seeAll')} onPress={() => router.navigate('/history')} />}
       />
-      {isLoading ? <SkeletonRows /> : <RowGroup>{renderRows(history)}</RowGroup>}
+      <StaleAlertsBanner analyses={recentAnalyses} isFetching={isFetching} />
+      {isLoading ? <SkeletonRows /> : <RowGroup>{renderRows(history, recentAnalyses)}</RowGroup>}
     </>
   );
 }
 
-function renderRows(history) {
+function renderRows(history, recentAnalyses) {
   if (!history) {
     return <ListRow icon="cloud-offline-outline" tone="neutral" {...t('home.unavailableScans')} />;
   }
-  if (history.analyses.length === 0) {
+  if (recentAnalyses.length === 0) {
     return (
       <ListRow
         icon="time-outline"
@@ -38,9 +41,7 @@ function renderRows(history) {
       />
     );
   }
-  return history.analyses
-    .slice(0, RECENT_SCAN_COUNT)
-    .map((analysis) => <AnalysisRow key={analysis.id} analysis={analysis} />);
+  return recentAnalyses.map((analysis) => <AnalysisRow key={analysis.id} analysis={analysis} />);
 }
 
 function FirstScanGuide() {

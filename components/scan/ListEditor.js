@@ -69,6 +69,6 @@ export function ListEditor({ text, setText, errorMessage, disabled }) {
 
 const styles = StyleSheet.create({
   // The field takes the space that the keyboard leaves, and a longer list scrolls inside it.
-  field: { flexGrow: 1 },
+  field: { flexGrow: 1, maxHeight: 380 },
   input: { flexGrow: 1, height: 96, lineHeight: 23, textAlignVertical: 'top' },
 });

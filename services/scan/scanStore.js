@@ -54,8 +54,9 @@ export function createScanStore(deleteTemporaryFile) {
 
     retainSubmission: (analysisId, input) => updateState({ submission: { analysisId, input } }),
 
-    releaseSubmission(analysisId) {
-      if (state.submission?.analysisId === analysisId) {
+    /** Submitted text stays retained, since its analysis can fail after Progress is closed. */
+    releaseSubmittedPhotos(analysisId) {
+      if (state.submission?.analysisId === analysisId && state.submission.input.photos) {
         updateState({ submission: null });
       }
     },
