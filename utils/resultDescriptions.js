@@ -2,7 +2,7 @@ import { PROFILE_ALERT_KINDS } from './alertKinds';
 import { groupAlerts, listPossibleMatches, listProhibitedEntries } from './analysisAlerts';
 import { listMatchingBlacklistEntries } from './ingredientRatings';
 import { getScoreAppearance } from './scoreBands';
-import { joinDetails, joinPhrases, joinSentences } from './textFormat';
+import { joinDetails, joinPhrases, joinSentences, truncateName } from './textFormat';
 import { t } from '../i18n';
 
 /** Returns the one-line reason why `entry` raises `alert`. */
@@ -19,7 +19,7 @@ function getIngredientReason(alert, ingredient, blacklist) {
   }
   if (alert === 'blacklist') {
     const [blacklistEntry] = listMatchingBlacklistEntries(ingredient, blacklist);
-    const label = blacklistEntry?.label ?? ingredient.inciName;
+    const label = truncateName(blacklistEntry?.label ?? ingredient.inciName);
     return t('result.alerts.blacklistReason', { label });
   }
   return ingredient[`${alert}Reason`];

@@ -4,7 +4,9 @@ import { t } from '../i18n';
 export const NAME_LINE_LIMIT = 5;
 
 const MAX_SUMMARY_NAME_COUNT = 3;
+const MAX_INLINE_NAME_LENGTH = 50;
 const MAX_DISPLAY_HEADING_LENGTH = 20;
+const MAX_TITLE_HEADING_LENGTH = 80;
 
 /** Returns "A, B and C". Hermes has no Intl.ListFormat. */
 export function joinPhrases(phrases) {
@@ -17,9 +19,16 @@ export function joinPhrases(phrases) {
   });
 }
 
+/** Shortens a `name` that is part of a sentence, where a line limit would cut the rest off. */
+export function truncateName(name) {
+  return name.length > MAX_INLINE_NAME_LENGTH
+    ? `${name.slice(0, MAX_INLINE_NAME_LENGTH).trimEnd()}…`
+    : name;
+}
+
 /** Returns "A, B and C", or "A, B and 9 more" for over MAX_SUMMARY_NAME_COUNT entries. */
 export function summarizeEntryNames(entries) {
-  const names = entries.map((entry) => entry.ingredient.inciName);
+  const names = entries.map((entry) => truncateName(entry.ingredient.inciName));
   if (names.length <= MAX_SUMMARY_NAME_COUNT) {
     return joinPhrases(names);
   }
@@ -40,5 +49,8 @@ export function joinSentences(sentences) {
 
 /** Returns the `AppText` variant in which `name` fits a page heading. */
 export function getHeadingVariant(name) {
+  if (name.length > MAX_TITLE_HEADING_LENGTH) {
+    return 'headline';
+  }
   return name.length > MAX_DISPLAY_HEADING_LENGTH ? 'title' : 'display';
 }

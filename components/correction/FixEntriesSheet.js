@@ -5,6 +5,7 @@ import { CorrectionSheet } from './CorrectionSheet';
 import { EntryCorrectionForm } from './EntryCorrectionForm';
 import { useCorrectAnalysis } from '../../hooks/corrections';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { t } from '../../i18n';
 import { spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
@@ -15,6 +16,8 @@ export function FixEntriesSheet({ analysis, entries, onClose }) {
   const correction = useCorrectAnalysis(analysis.id);
   const [entryIndex, setEntryIndex] = useState(0);
   const entry = entries[entryIndex];
+  // After a fast reply, the second press of a double tap would otherwise correct the next entry.
+  const isEntryChanging = useDebouncedValue(entryIndex) !== entryIndex;
   const overline = t('result.readAs', { text: entry.rawText });
   useAnnouncement(overline);
 
@@ -46,7 +49,7 @@ export function FixEntriesSheet({ analysis, entries, onClose }) {
         key={entry.position}
         analysis={analysis}
         entry={entry}
-        isPending={correction.isPending}
+        isPending={correction.isPending || isEntryChanging}
         onReplace={(ingredientId) => submitCorrection({ ingredientId })}
         onRemove={() => submitCorrection()}
       />

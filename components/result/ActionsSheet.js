@@ -50,7 +50,7 @@ export function ActionsSheet({ analysis, step, onChangeStep, onEditList }) {
       )}
       {step === 'delete' && (
         <DeleteConfirmation
-          message={t('result.actions.deleteMessage')}
+          message={t('history.deletion.message')}
           confirmLabel={t('common.delete')}
           onConfirm={confirmDeletion}
           onCancel={closeSheet}

@@ -5,7 +5,7 @@ import { useBlacklist } from '../../hooks/blacklist';
 import { t } from '../../i18n';
 import { openIngredientCard } from '../../utils/ingredientNavigation';
 import { describeAlertReason } from '../../utils/resultDescriptions';
-import { summarizeEntryNames } from '../../utils/textFormat';
+import { NAME_LINE_LIMIT, summarizeEntryNames, truncateName } from '../../utils/textFormat';
 import { colors } from '../../utils/theme';
 import { Divider } from '../Card';
 import { Icon } from '../Icon';
@@ -16,7 +16,7 @@ export function AlertGroup({ group: { alert, icon, entries } }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const title = t('result.alerts.groupTitle', {
     alert: t(`common.alerts.${alert}`),
-    name: entries[0].ingredient.inciName,
+    name: truncateName(entries[0].ingredient.inciName),
     count: entries.length,
   });
 
@@ -59,6 +59,7 @@ function AlertRow({ alert, entry, icon, title }) {
       icon={icon}
       tone="warning"
       title={title}
+      titleLineLimit={NAME_LINE_LIMIT}
       subtitle={describeAlertReason(alert, entry, blacklist)}
       onPress={() => openIngredientCard(entry.ingredientId)}
     />

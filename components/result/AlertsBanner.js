@@ -3,7 +3,8 @@ import { AlertGroup } from './AlertGroup';
 import { StatusCard } from './StatusCard';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { t } from '../../i18n';
-import { joinDetails } from '../../utils/textFormat';
+import { truncateName } from '../../utils/textFormat';
+import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
 
 /** `children` is an optional last row. */
@@ -36,14 +37,15 @@ function PossibleMatchRow({ entry: { rawText, possibleMatch }, onPress }) {
     <ListRow
       icon="help-outline"
       tone="warning"
-      title={t('result.alerts.possibleMatch', { name: possibleMatch.ingredient.inciName })}
-      subtitle={joinDetails([
-        possibleMatch.alerts.map((alert) => t(`common.alerts.${alert}`)).join(', '),
-        t('result.readAs', { text: rawText }),
-      ])}
+      title={t('result.alerts.possibleMatch', {
+        name: truncateName(possibleMatch.ingredient.inciName),
+      })}
+      subtitle={possibleMatch.alerts.map((alert) => t(`common.alerts.${alert}`)).join(', ')}
       trailing={isEditable && <ActionLabel label={t('result.alerts.check')} />}
       hasChevron={false}
       onPress={isEditable ? onPress : undefined}
-    />
+    >
+      <AppText variant="caption">{t('result.readAs', { text: truncateName(rawText) })}</AppText>
+    </ListRow>
   );
 }

@@ -8,6 +8,7 @@ import { ResultWarnings } from './ResultWarnings';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { ScoreGauge } from './ScoreGauge';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { t } from '../../i18n';
 import { describeResult } from '../../utils/resultDescriptions';
 import { AddIngredientSheet } from '../correction/AddIngredientSheet';
@@ -17,6 +18,7 @@ import { Screen } from '../Screen';
 
 export function FinishedResult({ analysisQuery }) {
   const analysis = analysisQuery.data;
+  const refreshControl = usePullToRefresh([analysisQuery]);
   const listRef = useRef(null);
   const [actionStep, setActionStep] = useState(null);
   const [entriesToCorrect, setEntriesToCorrect] = useState(null);
@@ -31,7 +33,7 @@ export function FinishedResult({ analysisQuery }) {
       <IngredientList
         ref={listRef}
         analysis={analysis}
-        onRefresh={analysisQuery.refetch}
+        refreshControl={refreshControl}
         onCorrectEntries={setEntriesToCorrect}
         onAddIngredient={() => setIsAddingIngredient(true)}
       >

@@ -19,7 +19,7 @@ const FIRST_ROW_VIEW_POSITION = 0.4;
 export function IngredientList({
   ref,
   analysis,
-  onRefresh,
+  refreshControl,
   onCorrectEntries,
   onAddIngredient,
   children,
@@ -28,7 +28,6 @@ export function IngredientList({
   const flatListRef = useRef(null);
   const [filterName, setFilterName] = useState('all');
   const [isEditRequested, setIsEditRequested] = useState(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const isEditing = isEditRequested && !isOffline;
   const filters = listEntryFilters(analysis);
   // A correction can empty the selected filter.
@@ -41,12 +40,6 @@ export function IngredientList({
     },
   }));
 
-  async function refreshAnalysis() {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
-
   return (
     <FlatList
       ref={flatListRef}
@@ -54,8 +47,7 @@ export function IngredientList({
       data={selectedFilter.entries}
       keyExtractor={(entry) => String(entry.position)}
       initialNumToRender={INITIAL_ROW_COUNT}
-      refreshing={isRefreshing && !isOffline}
-      onRefresh={refreshAnalysis}
+      refreshControl={refreshControl}
       renderItem={({ item, index }) => (
         <IngredientRow
           entry={item}

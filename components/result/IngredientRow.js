@@ -29,12 +29,9 @@ export const IngredientRow = memo(function IngredientRow({
       {entry.matched && !isEditing ? (
         <RatedRow entry={entry} />
       ) : (
-        <ListRow
-          {...(entry.matched ? getMatchedRowProps(entry) : getUnrecognizedRowProps(entry))}
-          titleLineLimit={NAME_LINE_LIMIT}
-          hasChevron={false}
-          disabled={isOffline}
-          onPress={() => onCorrectEntries([entry])}
+        <CorrectableRow
+          entry={entry}
+          onPress={isOffline ? undefined : () => onCorrectEntries([entry])}
         />
       )}
     </RowGroupItem>
@@ -64,19 +61,18 @@ function RatedRow({ entry }) {
   );
 }
 
-function getMatchedRowProps({ ingredient, rawText }) {
-  return {
-    title: ingredient.inciName,
-    subtitle: t('result.readAs', { text: rawText }),
-    trailing: <ActionLabel label={t('result.list.change')} />,
-  };
-}
-
-function getUnrecognizedRowProps({ rawText }) {
-  return {
-    title: t('result.quotedText', { text: rawText }),
-    titleColor: colors.textSecondary,
-    subtitle: t('result.list.unrecognized'),
-    trailing: <ActionLabel label={t('result.fix')} />,
-  };
+/** Without `onPress` it is plain text, because a disabled row is too faint to read. */
+function CorrectableRow({ entry: { matched, ingredient, rawText: text }, onPress }) {
+  return (
+    <ListRow
+      title={matched ? ingredient.inciName : t('result.quotedText', { text })}
+      titleColor={!matched && colors.textSecondary}
+      titleLineLimit={NAME_LINE_LIMIT}
+      subtitle={matched ? t('result.readAs', { text }) : t('result.list.unrecognized')}
+      trailing={onPress && <ActionLabel label={t(matched ? 'result.list.change' : 'result.fix')} />}
+      hasChevron={false}
+      accessible
+      onPress={onPress}
+    />
+  );
 }

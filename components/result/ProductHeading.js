@@ -45,7 +45,7 @@ export function ProductHeading({ analysis, onRename }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'flex-start', paddingHorizontal: spacing.xs },
+  heading: { alignItems: 'flex-start', gap: spacing.xxs, paddingHorizontal: spacing.xs },
   nameRow: {
     minHeight: sizes.touchTarget,
     maxWidth: '100%',

@@ -1,5 +1,6 @@
 const FRAGRANCE_ALLERGEN = {
   function: 'Perfuming',
+  summary: 'Gives a product its scent, and can cause an allergy.',
   familyIds: ['fragrance-allergens'],
   sensitizerReason: 'A known fragrance allergen',
   sensitiveReason: 'A known fragrance allergen',
@@ -48,7 +49,7 @@ function createIngredient(inciName, fields) {
     babyCaution: ingredient.babyReason !== null,
     sensitiveCaution: ingredient.sensitiveReason !== null,
     sources: ingredient.findings.map(({ source }) => source),
-    deepTextPreview: `${ingredient.deepText.split(' ').slice(0, 8).join(' ')}…`,
+    deepTextPreview: `${ingredient.deepText.split(' ').slice(0, 10).join(' ')}…`,
   };
 }
 

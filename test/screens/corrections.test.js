@@ -171,15 +171,14 @@ test('still offers the closest name when the search fails', async () => {
   expect(screen.getByRole('button', { name: 'Sodium Hyaluronate' })).toBeEnabled();
 });
 
-test('sends one correction when a name is pressed twice', async () => {
-  const { server } = await renderApp(createOptions(UNRECOGNIZED_ENTRY));
-  server.suspendOperation('replace_analysis_ingredient');
-  await pressControl('Fix 1 entry');
+test('does not remove the next entry on the second press of a double tap', async () => {
+  const { server } = await renderApp(createOptions(NON_INGREDIENT_ENTRY, UNRECOGNIZED_ENTRY));
+  await pressControl('Fix 2 entries');
 
-  await pressControl('Sodium Hyaluronate');
-  await pressControl('Sodium Hyaluronate');
+  await pressControl("This isn't an ingredient");
+  await pressControl("This isn't an ingredient");
 
-  expect(server.listRequests('replace_analysis_ingredient')).toHaveLength(1);
+  expect(server.listRequests('remove_analysis_ingredient')).toHaveLength(1);
 });
 
 test('keeps a correction in the offline copy of History', async () => {

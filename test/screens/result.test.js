@@ -214,10 +214,10 @@ describe('loading', () => {
       'More actions',
       'Fix 1 entry',
       'Edit list',
-      '“Sod um Hyalu”',
       'Add a missing ingredient',
     ]) {
       expect(screen.getByRole('button', { name })).toBeDisabled();
     }
+    expect(screen.queryByRole('button', { name: '“Sod um Hyalu”' })).toBeNull();
   });
 });

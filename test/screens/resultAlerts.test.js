@@ -60,7 +60,7 @@ test('shows a possible match instead of claiming no alerts', async () => {
   await renderResultWithEntry(MISREAD_RETINOL_ENTRY);
 
   expect(screen.getByRole('button', { name: 'Possible match: Retinol' })).toHaveTextContent(
-    /Pregnancy · We read “Ret1no”/,
+    /Pregnancy.*We read “Ret1no”/,
   );
   expect(screen.queryByText(/No alerts/)).toBeNull();
 });
