@@ -12,7 +12,6 @@ from dewcode import cli
 from dewcode.adapters import Adapters
 from dewcode.main import create_app, serve_app
 from dewcode.settings import ApiSettings, load_settings
-from dewcode.startup import run_command_line
 from dewcode.subscriptions.models import Store
 
 DEFAULT_ENVIRONMENT = {
@@ -47,4 +46,4 @@ def start_api(host: str = "0.0.0.0", port: int = 8000) -> None:
 if __name__ == "__main__":
     for name, value in DEFAULT_ENVIRONMENT.items():
         os.environ.setdefault(name, value)
-    run_command_line(commands)
+    cli.run_command_line(commands)

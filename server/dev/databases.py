@@ -47,7 +47,7 @@ def _create_database(connection: Connection, name: str) -> None:
 
 
 def _replace_database_name(name: str) -> str:
-    url = parse_database_url(get_database_url()).set(database=name)
+    url = parse_database_url(get_database_url()).set(drivername="postgresql", database=name)
     return url.render_as_string(hide_password=False)
 
 

@@ -5,12 +5,15 @@ Commands import their modules when they run, so that the API never loads the rec
 """
 
 import json
+import logging
+import sys
 from pathlib import Path
 
 import typer
 
+from dewcode.catalogue.errors import CatalogueDataError
+from dewcode.errors import ConfigurationError
 from dewcode.settings import ApiSettings, DatabaseSettings, WorkerSettings, load_settings
-from dewcode.startup import open_migrated_database, run_command_line
 
 commands = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -51,19 +54,19 @@ def apply_migrations() -> None:
 @commands.command("seed-catalogue")
 def seed_changed_catalogue() -> None:
     """Store the catalogue if it changed, and update the saved results that it affects."""
-    from dewcode.catalogue.fingerprint import calculate_catalogue_fingerprint
-    from dewcode.catalogue.index_cache import get_stored_fingerprint
+    from dewcode.catalogue.fingerprint import calculate_catalogue_fingerprint, is_fingerprint_stored
 
-    session_factory = open_migrated_database(load_settings(DatabaseSettings).database_url)
+    database_url = load_settings(DatabaseSettings).database_url
     fingerprint = calculate_catalogue_fingerprint()
-    with session_factory.begin() as session:
-        if get_stored_fingerprint(session) == fingerprint:
-            typer.echo("catalogue is unchanged")
-            return
+    if is_fingerprint_stored(database_url, fingerprint):
+        typer.echo("catalogue is unchanged")
+        return
 
     from dewcode.catalogue.assembly.build import build_catalogue
     from dewcode.catalogue.seeding import seed_catalogue
+    from dewcode.startup import open_migrated_database
 
+    session_factory = open_migrated_database(database_url)
     changed_count = seed_catalogue(session_factory, build_catalogue(), fingerprint)
     typer.echo(f"catalogue seeded: {changed_count} ingredients added or changed")
 
@@ -82,6 +85,17 @@ def export_openapi(output_path: Path) -> None:
     from dewcode.main import define_api
 
     output_path.write_text(json.dumps(define_api().openapi(), indent=2) + "\n")
+
+
+def run_command_line(application: typer.Typer) -> None:
+    """Run a command, and report a fault in the settings or the data as one line."""
+    # Libraries stay at WARNING, because their INFO records hold URLs with tokens.
+    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    logging.getLogger("dewcode").setLevel(logging.INFO)
+    try:
+        application()
+    except (ConfigurationError, CatalogueDataError) as error:
+        sys.exit(str(error))
 
 
 def main() -> None:

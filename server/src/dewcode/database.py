@@ -4,15 +4,29 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
+from psycopg import Connection as DriverConnection
 from psycopg import Error as DriverError
-from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    URL,
+    DateTime,
+    Engine,
+    Enum,
+    MetaData,
+    Text,
+    create_engine,
+    event,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import ArgumentError, DBAPIError, OperationalError, SQLAlchemyError
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 from dewcode.errors import ConfigurationError
+from dewcode.settings import CONNECT_TIMEOUT_SECONDS
 
-CONNECT_TIMEOUT_SECONDS = 5
+IDLE_TRANSACTION_TIMEOUT_MS = 60_000
 POOL_SIZE = 10
 
 SessionFactory = sessionmaker[Session]
@@ -60,11 +74,23 @@ def connect_database(database_url: str) -> Engine:
         max_overflow=0,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
+    event.listen(engine, "connect", _limit_idle_transactions)
     try:
         engine.connect().close()
     except OperationalError as error:
         raise ConfigurationError(f"DATABASE_URL: {describe_database_error(error)}") from None
     return engine
+
+
+def _limit_idle_transactions(connection: DriverConnection, _pool_entry: object) -> None:
+    """Have PostgreSQL release the locks of a process that froze or lost its network."""
+    connection.execute(f"SET idle_in_transaction_session_timeout = {IDLE_TRANSACTION_TIMEOUT_MS}")
+    connection.commit()
+
+
+def acquire_advisory_lock(session: Session, lock_name: str) -> None:
+    """Wait for the lock named `lock_name`, and hold it until the transaction ends."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
 
 
 def describe_database_error(error: SQLAlchemyError) -> str:

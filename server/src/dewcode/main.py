@@ -42,15 +42,19 @@ ROUTERS = [
 ]
 # The fastest level already shrinks a History page to about a fifth.
 GZIP_LEVEL = 1
+# Longer than a proxy's usual 60 s, so that it never reuses a connection that is being closed.
+KEEP_ALIVE_SECONDS = 75
 
 
 def create_app(settings: ApiSettings, adapters: Adapters) -> FastAPI:
+    rate_limiter = RateLimiter(settings.rate_limit_storage_url)
+    rate_limiter.check_storage()
     app = define_api()
     app.state.context = AppContext(
         settings=settings,
         adapters=adapters,
         session_factory=open_seeded_database(settings.database_url),
-        rate_limiter=RateLimiter(settings.rate_limit_storage_url),
+        rate_limiter=rate_limiter,
         search_cache=CatalogueIndexCache(IngredientSearch),
         matcher_cache=CatalogueIndexCache(IngredientMatcher),
     )
@@ -80,9 +84,8 @@ def define_api() -> FastAPI:
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     # Building an index takes seconds, which the first request should not wait for.
-    with context.session_factory.begin() as session:
-        context.search_cache.get_index(session)
-        context.matcher_cache.get_index(session)
+    context.search_cache.get_index(context.session_factory)
+    context.matcher_cache.get_index(context.session_factory)
     scheduler = create_scheduler(context)
     scheduler.start()
     yield
@@ -91,4 +94,11 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 def serve_app(app: FastAPI, host: str, port: int) -> None:
     # The access log would record query strings, which hold product names and label text.
-    uvicorn.run(app, host=host, port=port, workers=1, access_log=False)
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        workers=1,
+        access_log=False,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+    )

@@ -8,6 +8,7 @@ from pydantic_settings import BaseSettings, NoDecode
 
 from dewcode.errors import ConfigurationError
 
+CONNECT_TIMEOUT_SECONDS = 5
 MIN_SECRET_LENGTH = 32
 
 SigningSecret = Annotated[SecretStr, Field(min_length=MIN_SECRET_LENGTH)]

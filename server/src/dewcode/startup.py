@@ -1,34 +1,32 @@
-"""What every server process does first."""
+"""Opens the database at start-up, after checking that it is ready for this release."""
 
-import logging
-import sys
+from sqlalchemy import Engine, inspect, text
 
-from sqlalchemy import inspect
-from typer import Typer
-
-from dewcode.catalogue.errors import CatalogueDataError
 from dewcode.catalogue.index_cache import get_stored_fingerprint
-from dewcode.catalogue.models import CatalogueVersion
 from dewcode.database import SessionFactory, connect_database
 from dewcode.errors import ConfigurationError
 
-
-def run_command_line(commands: Typer) -> None:
-    """Run a command, and report a fault in the settings or the data as one line."""
-    # Libraries stay at WARNING, because their INFO records hold URLs with tokens.
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
-    logging.getLogger("dewcode").setLevel(logging.INFO)
-    try:
-        commands()
-    except (ConfigurationError, CatalogueDataError) as error:
-        sys.exit(str(error))
+# The newest migration. Asking Alembic for it would slow every start-up.
+REQUIRED_SCHEMA_REVISION = 3
 
 
 def open_migrated_database(database_url: str) -> SessionFactory:
     engine = connect_database(database_url)
-    if not inspect(engine).has_table(CatalogueVersion.__tablename__):
-        raise ConfigurationError("DATABASE_URL: the database has no tables; run `dewcode migrate`")
+    revision = _get_schema_revision(engine)
+    # A newer schema is accepted, because a release migrates before it replaces the processes.
+    if revision < REQUIRED_SCHEMA_REVISION:
+        raise ConfigurationError(
+            f"DATABASE_URL: the schema is at revision {revision} of {REQUIRED_SCHEMA_REVISION}; "
+            "run `dewcode migrate`"
+        )
     return SessionFactory(engine)
+
+
+def _get_schema_revision(engine: Engine) -> int:
+    if not inspect(engine).has_table("alembic_version"):
+        return 0
+    with engine.connect() as connection:
+        return int(connection.scalar(text("SELECT version_num FROM alembic_version")) or 0)
 
 
 def open_seeded_database(database_url: str) -> SessionFactory:

@@ -38,8 +38,7 @@ def create_pipeline(settings: WorkerSettings) -> AnalysisPipeline:
     except ModelNotFoundError as error:
         raise ConfigurationError(str(error)) from None
     matcher_cache = CatalogueIndexCache(IngredientMatcher)
-    with session_factory.begin() as session:
-        matcher_cache.get_index(session)
+    matcher_cache.get_index(session_factory)
     return AnalysisPipeline(session_factory, reader, matcher_cache)
 
 

@@ -6,10 +6,11 @@ order prevents deadlocks, and no transaction acts on a stale profile or quota.
 
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
 from dewcode.accounts.models import User
+from dewcode.database import acquire_advisory_lock
 from dewcode.errors import ApiError, ErrorCode
 
 
@@ -46,8 +47,7 @@ def lock_external_id(session: Session, namespace: str, external_id: str) -> None
 
     A transaction takes at most one such lock, before it locks any user.
     """
-    lock_key = func.hashtextextended(f"{namespace}:{external_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(session, f"{namespace}:{external_id}")
 
 
 def _require_user(user: User | None) -> User:

@@ -72,4 +72,4 @@ def _get_entry(analysis: Analysis, position: int) -> AnalysisIngredient:
 def _recalculate_result(session: Session, analysis: Analysis) -> AnalysisRead:
     update_score(analysis)
     update_alerts(session, get_user(session, analysis.user_id), analysis.id)
-    return serialize_analysis(analysis)
+    return serialize_analysis(session, analysis)

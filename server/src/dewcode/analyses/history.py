@@ -7,7 +7,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import Select, func, select, tuple_
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session
 
 from dewcode.analyses.models import Analysis, AnalysisStatus
 from dewcode.analyses.schemas import AnalysisPage, HistoryQuery
@@ -27,7 +27,6 @@ def list_analyses(session: Session, user_id: UUID, query: HistoryQuery) -> Analy
         matching_query.where(is_visible)
         .order_by(Analysis.created_at.desc(), Analysis.id.desc())
         .limit(query.limit + 1)
-        .options(selectinload(Analysis.entries))
     )
     if query.cursor:
         sort_key = tuple_(Analysis.created_at, Analysis.id)
@@ -35,7 +34,7 @@ def list_analyses(session: Session, user_id: UUID, query: HistoryQuery) -> Analy
     analyses = session.scalars(page_query).all()
     page = analyses[: query.limit]
     return AnalysisPage(
-        items=serialize_analyses(page),
+        items=serialize_analyses(session, page),
         next_cursor=_encode_cursor(page[-1]) if len(analyses) > query.limit else None,
         hidden_count=_count_rows(session, matching_query.where(~is_visible)),
     )

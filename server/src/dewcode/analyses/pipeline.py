@@ -1,6 +1,7 @@
 """Runs an analysis through its four stages. Slow work happens outside any transaction."""
 
 import logging
+import re
 import traceback
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
@@ -27,6 +28,9 @@ from dewcode.matching.matcher import IngredientMatcher
 from dewcode.recognition.reader import LabelReader
 
 logger = logging.getLogger(__name__)
+
+# PostgreSQL rejects NUL and lone surrogates.
+UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
 
 @dataclass(frozen=True)
@@ -112,14 +116,13 @@ class AnalysisPipeline:
             raise StageError(FailureCode.PHOTO_MISSING)
         use_extra_passes = job.model_tier is ModelTier.PRIORITY
         return [
-            transcript
+            UNSTORABLE_CHARACTER.sub("", transcript)
             for photo in job.photos
             for transcript in self.reader.read_transcripts(photo, use_extra_passes=use_extra_passes)
         ]
 
     def _match_entries(self, job: AnalysisJob, transcripts: list[str]) -> list[LabelEntry]:
-        with self.session_factory.begin() as session:
-            matcher = self.matcher_cache.get_index(session)
+        matcher = self.matcher_cache.get_index(self.session_factory)
         if job.typed_text is None:
             return matcher.match_transcripts(transcripts)
         return matcher.match_typed_text(job.typed_text)

@@ -56,9 +56,9 @@ def submit_text(
     idempotency_key: IdempotencyKey = None,
 ) -> AnalysisCreated:
     """Queue a typed or pasted ingredient list, for one quota unit."""
+    matcher = context.matcher_cache.get_index(context.session_factory)
+    submission.check_ingredient_count(len(matcher.match_typed_text(body.text)))
     with context.session_factory.begin() as session:
-        matcher = context.matcher_cache.get_index(session)
-        submission.check_ingredient_count(len(matcher.match_typed_text(body.text)))
         return submission.submit_analysis(session, user_id, body.text, idempotency_key)
 
 

@@ -1,29 +1,64 @@
 """Builds the API's view of stored analyses."""
 
-from collections.abc import Callable, Sequence
-from functools import cache
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from dewcode.analyses.models import Analysis, AnalysisIngredient
 from dewcode.analyses.schemas import AnalysisIngredientRead, AnalysisRead, PossibleMatchRead
-from dewcode.catalogue.models import Ingredient
 from dewcode.catalogue.schemas import IngredientSummary
+from dewcode.catalogue.summaries import load_summaries
 from dewcode.scoring.ratings import is_highlighted_red
 from dewcode.scoring.score import calculate_deductions, get_score_band, is_partly_read
 
-IngredientSerializer = Callable[[Ingredient], IngredientSummary]
+
+class EntryRow(NamedTuple):
+    """The columns of an `AnalysisIngredient`, which load several times faster than the object."""
+
+    analysis_id: UUID
+    position: int
+    raw_text: str
+    may_contain: bool
+    ingredient_id: str | None
+    closest_ingredient_id: str | None
+    alerts: list[str]
 
 
-def serialize_analyses(analyses: Sequence[Analysis]) -> list[AnalysisRead]:
-    # Products share most of their ingredients, so each one is serialized once.
-    serialize_ingredient = cache(IngredientSummary.model_validate)
-    return [serialize_analysis(analysis, serialize_ingredient) for analysis in analyses]
+ENTRY_QUERY = select(*(getattr(AnalysisIngredient, name) for name in EntryRow._fields)).order_by(
+    AnalysisIngredient.position
+)
 
 
-def serialize_analysis(
-    analysis: Analysis,
-    serialize_ingredient: IngredientSerializer = IngredientSummary.model_validate,
-) -> AnalysisRead:
-    ingredients = analysis.matched_ingredients
+def serialize_analysis(session: Session, analysis: Analysis) -> AnalysisRead:
+    return serialize_analyses(session, [analysis])[0]
+
+
+def serialize_analyses(session: Session, analyses: Sequence[Analysis]) -> list[AnalysisRead]:
+    # An analysis that is still queued or being read has no entries to query.
+    matched_ids = [analysis.id for analysis in analyses if analysis.next_position > 0]
+    entries = _load_entries(session, matched_ids) if matched_ids else {}
+    return [_build_analysis(analysis, entries.get(analysis.id, [])) for analysis in analyses]
+
+
+def _load_entries(
+    session: Session, analysis_ids: list[UUID]
+) -> dict[UUID, list[AnalysisIngredientRead]]:
+    query = ENTRY_QUERY.where(AnalysisIngredient.analysis_id.in_(analysis_ids))
+    rows = [EntryRow(*columns) for columns in session.execute(query).all()]
+    ingredient_ids = {row.ingredient_id or row.closest_ingredient_id for row in rows}
+    summaries = load_summaries(session, filter(None, ingredient_ids))
+    entries = defaultdict(list)
+    for row in rows:
+        entries[row.analysis_id].append(_build_entry(row, summaries))
+    return entries
+
+
+def _build_analysis(analysis: Analysis, entries: list[AnalysisIngredientRead]) -> AnalysisRead:
+    ingredients = [entry.ingredient for entry in entries if entry.ingredient]
     return AnalysisRead(
         id=analysis.id,
         user_id=analysis.user_id,
@@ -40,35 +75,31 @@ def serialize_analysis(
         band=None if analysis.score is None else get_score_band(analysis.score),
         deductions=[] if analysis.score is None else calculate_deductions(ingredients),
         recognized_count=len(ingredients),
-        partly_read=is_partly_read(
-            recognized_count=len(ingredients), entry_count=len(analysis.entries)
-        ),
-        ingredients=[_serialize_entry(entry, serialize_ingredient) for entry in analysis.entries],
+        partly_read=is_partly_read(recognized_count=len(ingredients), entry_count=len(entries)),
+        ingredients=entries,
     )
 
 
-def _serialize_entry(
-    entry: AnalysisIngredient, serialize_ingredient: IngredientSerializer
+def _build_entry(
+    row: EntryRow, summaries: Mapping[str, IngredientSummary]
 ) -> AnalysisIngredientRead:
-    ingredient = entry.ingredient
+    ingredient = summaries[row.ingredient_id] if row.ingredient_id else None
     return AnalysisIngredientRead(
-        position=entry.position,
-        raw_text=entry.raw_text,
-        ingredient_id=entry.ingredient_id,
+        position=row.position,
+        raw_text=row.raw_text,
+        ingredient_id=row.ingredient_id,
         matched=ingredient is not None,
-        may_contain=entry.may_contain,
+        may_contain=row.may_contain,
         highlight_red=ingredient is not None and is_highlighted_red(ingredient),
-        alerts=entry.alerts if ingredient else [],
-        ingredient=serialize_ingredient(ingredient) if ingredient else None,
-        possible_match=_serialize_possible_match(entry, serialize_ingredient),
+        alerts=row.alerts if ingredient else [],
+        ingredient=ingredient,
+        possible_match=None if ingredient else _build_possible_match(row, summaries),
     )
 
 
-def _serialize_possible_match(
-    entry: AnalysisIngredient, serialize_ingredient: IngredientSerializer
+def _build_possible_match(
+    row: EntryRow, summaries: Mapping[str, IngredientSummary]
 ) -> PossibleMatchRead | None:
-    if entry.closest_ingredient is None:
+    if row.closest_ingredient_id is None:
         return None
-    return PossibleMatchRead(
-        ingredient=serialize_ingredient(entry.closest_ingredient), alerts=entry.alerts
-    )
+    return PossibleMatchRead(ingredient=summaries[row.closest_ingredient_id], alerts=row.alerts)

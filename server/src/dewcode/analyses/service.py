@@ -19,7 +19,7 @@ CANCELLABLE_STATUSES = {AnalysisStatus.QUEUED, AnalysisStatus.READING, AnalysisS
 
 
 def get_analysis(session: Session, user_id: UUID, analysis_id: UUID) -> AnalysisRead:
-    return serialize_analysis(get_visible_analysis(session, user_id, analysis_id))
+    return serialize_analysis(session, get_visible_analysis(session, user_id, analysis_id))
 
 
 def update_analysis(
@@ -34,7 +34,7 @@ def update_analysis(
     if changes.product_name is not None:
         analysis.product_name = " ".join(changes.product_name.split())
         analysis.search_name = normalize_search_text(analysis.product_name)
-    return serialize_analysis(analysis)
+    return serialize_analysis(session, analysis)
 
 
 def cancel_analysis(session: Session, user_id: UUID, analysis_id: UUID) -> AnalysisRead:
@@ -47,7 +47,7 @@ def cancel_analysis(session: Session, user_id: UUID, analysis_id: UUID) -> Analy
             ErrorCode.ANALYSIS_NOT_CANCELLABLE,
             f"status is {analysis.status}; cancel is allowed until stage 2 completes",
         )
-    return serialize_analysis(analysis)
+    return serialize_analysis(session, analysis)
 
 
 def delete_analysis(session: Session, user_id: UUID, analysis_id: UUID) -> None:

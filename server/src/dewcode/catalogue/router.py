@@ -23,8 +23,8 @@ def search_ingredients(
     limit: Annotated[int, Query(ge=1, le=MAX_RESULT_COUNT)] = DEFAULT_RESULT_COUNT,
 ) -> list[IngredientSummary]:
     """Search by name or alias, tolerating case and typos. Frequent ingredients come first."""
+    search = context.search_cache.get_index(context.session_factory)
     with context.session_factory.begin() as session:
-        search = context.search_cache.get_index(session)
         return service.search_ingredients(session, search, query, limit)
 
 

@@ -1,19 +1,25 @@
 """Stores a built catalogue, and recalculates the saved results that its changes affect."""
 
 import hashlib
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import asdict, fields
 from typing import Any
 
-from sqlalchemy import Text, any_, delete, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import delete, select, text, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from dewcode.analyses.results import recalculate_stale_results
 from dewcode.catalogue.entry import Catalogue, CatalogueEntry
 from dewcode.catalogue.errors import CatalogueDataError
-from dewcode.catalogue.models import CatalogueVersion, Ingredient, IngredientFamily
-from dewcode.database import SessionFactory
+from dewcode.catalogue.models import (
+    CatalogueVersion,
+    Ingredient,
+    IngredientFamily,
+    build_id_condition,
+)
+from dewcode.database import SessionFactory, acquire_advisory_lock
 from dewcode.scoring.ratings import has_same_ratings
 
 FAMILY_EXAMPLE_COUNT = 8
@@ -24,20 +30,34 @@ def seed_catalogue(session_factory: SessionFactory, catalogue: Catalogue, finger
 
     `fingerprint` is stored last, so the next run completes an interrupted one.
     """
-    with session_factory.begin() as session:
-        _reject_renamed_ids(session, catalogue)
-        changed_entries = _list_changed_entries(session, catalogue)
-        _mark_changed_ratings(session, changed_entries)
-        _upsert_ingredients(session, changed_entries)
-        _upsert_families(session, catalogue)
-    recalculate_stale_results(session_factory)
-    with session_factory.begin() as session:
-        session.execute(
-            update(Ingredient).where(Ingredient.has_stale_results).values(has_stale_results=False)
-        )
-        session.execute(delete(CatalogueVersion))
-        session.add(CatalogueVersion(fingerprint=fingerprint))
+    with _hold_seeding_lock(session_factory):
+        with session_factory.begin() as session:
+            _reject_renamed_ids(session, catalogue)
+            changed_entries = _list_changed_entries(session, catalogue)
+            _mark_changed_ratings(session, changed_entries)
+            _upsert_ingredients(session, changed_entries)
+            _upsert_families(session, catalogue)
+        recalculate_stale_results(session_factory)
+        with session_factory.begin() as session:
+            _complete_seeding(session, fingerprint)
     return len(changed_entries)
+
+
+@contextmanager
+def _hold_seeding_lock(session_factory: SessionFactory) -> Iterator[None]:
+    """Serialize runs, because each one clears every `has_stale_results` flag when it ends."""
+    with session_factory.begin() as session:
+        session.execute(text("SET LOCAL idle_in_transaction_session_timeout = 0"))
+        acquire_advisory_lock(session, "catalogue")
+        yield
+
+
+def _complete_seeding(session: Session, fingerprint: str) -> None:
+    session.execute(
+        update(Ingredient).where(Ingredient.has_stale_results).values(has_stale_results=False)
+    )
+    session.execute(delete(CatalogueVersion))
+    session.add(CatalogueVersion(fingerprint=fingerprint))
 
 
 def _reject_renamed_ids(session: Session, catalogue: Catalogue) -> None:
@@ -69,8 +89,7 @@ def _list_changed_entries(session: Session, catalogue: Catalogue) -> list[Catalo
 
 def _mark_changed_ratings(session: Session, entries: Sequence[CatalogueEntry]) -> None:
     entries_by_id = {entry.id: entry for entry in entries}
-    is_changed = Ingredient.id == any_(literal(list(entries_by_id), ARRAY(Text)))
-    for ingredient in session.scalars(select(Ingredient).where(is_changed)):
+    for ingredient in session.scalars(select(Ingredient).where(build_id_condition(entries_by_id))):
         if not has_same_ratings(ingredient, entries_by_id[ingredient.id]):
             ingredient.has_stale_results = True
 
@@ -89,7 +108,8 @@ def _upsert_ingredients(session: Session, entries: Sequence[CatalogueEntry]) -> 
     if not rows:
         return
     statement = insert(Ingredient)
-    new_values = {column_name: statement.excluded[column_name] for column_name in rows[0]}
+    # Assigning `id` would block the foreign key checks of running analyses until the commit.
+    new_values = {name: statement.excluded[name] for name in rows[0] if name != "id"}
     session.execute(
         statement.on_conflict_do_update(index_elements=[Ingredient.id], set_=new_values),
         rows,
