@@ -3,7 +3,7 @@ import sys
 import pytest
 
 from dev.databases import create_temporary_database
-from dewcode import cli
+from dewcode import cli, startup
 from dewcode.settings import ApiSettings, load_settings
 from tests.support.application import SESSION_SECRET
 from tests.support.fake_provider import write_file
@@ -64,11 +64,28 @@ def test_unreachable_database_is_named(get_exit_message, tmp_path):
     assert message.startswith("DATABASE_URL: connection")
 
 
-def test_unmigrated_database_names_the_command_to_run(get_exit_message):
+@pytest.mark.parametrize("command", ["worker", "seed-catalogue"])
+def test_unmigrated_database_names_the_command_to_run(get_exit_message, command):
     with create_temporary_database() as empty_database_url:
-        message = get_exit_message("worker", DATABASE_URL=empty_database_url)
+        message = get_exit_message(command, DATABASE_URL=empty_database_url)
 
     assert message.endswith("run `dewcode migrate`")
+
+
+def test_schema_behind_the_code_names_the_command_to_run(
+    get_exit_message, database_url, monkeypatch
+):
+    monkeypatch.setattr(startup, "REQUIRED_SCHEMA_REVISION", startup.REQUIRED_SCHEMA_REVISION + 1)
+
+    assert get_exit_message("worker", DATABASE_URL=database_url).endswith("run `dewcode migrate`")
+
+
+def test_unreachable_rate_limit_storage_is_named(get_exit_message, api_environment, tmp_path):
+    storage_url = f"redis+unix://{tmp_path}/missing"
+
+    message = get_exit_message("api", **api_environment, RATE_LIMIT_STORAGE_URL=storage_url)
+
+    assert message == "RATE_LIMIT_STORAGE_URL: the storage does not answer"
 
 
 def test_missing_session_secret_is_named(get_exit_message, database_url):

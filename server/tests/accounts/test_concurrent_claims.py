@@ -1,17 +1,12 @@
 """Simultaneous requests for one address, Apple ID or subscription."""
 
 from collections import Counter
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 from dewcode.accounts import users
+from tests.support.concurrency import send_concurrently
 from tests.support.mail_server import change_last_digit, verify_code
 from tests.support.replies import read_error, read_json
-
-
-def send_concurrently(requests):
-    with ThreadPoolExecutor(len(requests)) as executor:
-        return list(executor.map(lambda send_request: send_request(), requests))
 
 
 def test_concurrent_wrong_codes_get_5_attempts(user, mail_server):

@@ -8,6 +8,11 @@ from tests.support.replies import read_json
 DEFAULT_LIST = "Aqua, Glycerin"
 
 
+def drain_queue(pipeline):
+    while job := pipeline.claim_job():
+        pipeline.run_job(job)
+
+
 class ApiUser(TestClient):
     """A client that is signed in to a new anonymous account."""
 
@@ -55,8 +60,7 @@ class ApiUser(TestClient):
 
     def run_analysis(self, analysis_id):
         """Process the queue as a worker would, and return the analysis."""
-        while job := self._pipeline.claim_job():
-            self._pipeline.run_job(job)
+        drain_queue(self._pipeline)
         return self.get_analysis(analysis_id)
 
     def analyze_text(self, text=DEFAULT_LIST):

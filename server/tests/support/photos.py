@@ -18,6 +18,10 @@ class FakeLabelReader:
 
 
 def create_blank_photo(image_format="JPEG", size=(64, 64)):
+    return encode_photo(Image.new("L", size, "white"), image_format)
+
+
+def encode_photo(image, image_format, **options):
     buffer = io.BytesIO()
-    Image.new("L", size, "white").save(buffer, image_format)
+    image.save(buffer, image_format, **options)
     return buffer.getvalue()
