@@ -70,5 +70,12 @@ def test_upper_and_lower_photos_merge_in_label_order(match_photos):
     assert result == match_photos("\n".join(LABEL_LINES))
 
 
+def test_chance_overlaps_do_not_join_upper_and_lower_photos(match_photos):
+    upper = "Ingredients: Aqua, Sodium\nCitrate, Urea, Algae Extract,\nTalc, Mica,"
+    lower = "Sodium Benzoate, Kaolin, Faex\nExtract, Limonene, Parfum."
+
+    assert match_photos(upper, lower) == match_photos(f"{upper}\n{lower}")
+
+
 def test_front_of_the_bottle_adds_nothing(match_photos):
     assert match_photos("Retinol + Niacinamide\nSerum", "Ingredients: Aqua") == ["aqua"]

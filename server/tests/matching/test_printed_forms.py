@@ -23,6 +23,7 @@ import pytest
         ("Alcohol 70% v/v", "alcohol"),
         ("PEG-8¹", "peg-8"),
         ("C.I. 19140", "ci-19140"),
+        ("Citrus Grandis Peel Oil / Grapefruit Peel Oil", "citrus-grandis-peel-oil"),
         ("Kaolin/Argile Blanche", "kaolin"),
         ("Iron Oxides (CI 77492)", "ci-77492"),
         ("FD&amp;C Yellow 5", "ci-19140"),
@@ -86,6 +87,11 @@ def test_colorant_number_follows_the_language_of_the_list(match_text, text, expe
 
 def test_acronym_in_a_bracketed_list_is_an_ingredient(match_text):
     assert match_text("Parfum (BHT, Limonene)") == ["parfum", "bht", "limonene"]
+
+
+@pytest.mark.parametrize("blend", ["Methylchloroisothiazolinone/MIT", "MCI/MIT"])
+def test_slash_joined_blend_keeps_both_ingredients(match_text, blend):
+    assert match_text(blend) == ["methylchloroisothiazolinone", "methylisothiazolinone"]
 
 
 def test_bare_numbers_after_a_colorant_are_colorants(match_text):

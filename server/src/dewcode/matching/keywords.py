@@ -52,9 +52,8 @@ KEYWORDS = {
         製造販売元, 内容量, 사용방법, 사용법, 주의사항, 제조업자"""
     ),
     Role.NEGATION_PREFIX: _split_phrases(
-        """∅, free from, free of, without, no, no added, not contain, contains no,
-        does not use, sans,
-        ohne, frei von, sin, libre de, senza, sem, zonder, bez, 不含, 无, 无添加, 不添加"""
+        """∅, free from, free of, without, no, no added, not contain, contains no, does not use,
+        sans, ohne, frei von, sin, libre de, senza, sem, zonder, bez, 不含, 无, 无添加, 不添加"""
     ),
     Role.NEGATION_SUFFIX: _split_phrases("free, frei, vrij, フリー, 不使用, 무첨가"),
     Role.QUALIFIER: _split_phrases(
@@ -72,7 +71,7 @@ COMPOUND_WORDS = _split_phrases(
     "polymer, ferment, esters, 폴리머, 발효, 聚合物, 共聚物, 发酵, ポリマー"
 )
 
-# Frequent words of directions and marketing copy that no ingredient name uses.
+# Frequent words of directions and marketing copy.
 PROSE_WORDS = frozenset(
     _split_phrases(
         """the, to, for, with, your, you, our, is, are, it, its, this, that, these, in, on, of, by,

@@ -59,7 +59,9 @@ def _is_short_list(label: LabelText, run: Run) -> bool:
         )
     if label.is_typed:
         return run.ingredient_count > 0
-    return run.ingredient_count >= MIN_DETACHED_INGREDIENT_COUNT and _has_separator(label, run)
+    if _has_separator(label, run):
+        return run.ingredient_count >= MIN_DETACHED_INGREDIENT_COUNT
+    return run.ingredient_count > MIN_SEPARATED_INGREDIENT_COUNT
 
 
 def _has_separator(label: LabelText, run: Run) -> bool:

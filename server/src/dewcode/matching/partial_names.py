@@ -18,13 +18,14 @@ DEFAULT_MAX_STRAY_LENGTH = 2
 MAX_NAME_SEGMENT_COUNT = 4
 # Text that begins or ends this many names, such as "Hydrolyzed" or "Extract", is an affix.
 MIN_AFFIX_NAME_COUNT = 3
+MIN_CROPPED_NAME_ODDS = 4
 
 
 def reject_partial_names(
     label: LabelText, segments: list[Segment], name_index: NameIndex
 ) -> list[Segment]:
     """`segments` are consecutive, with no separator between them."""
-    partial_segments: set[Segment] = set()
+    partial_segments = {part for part in segments if _is_cut_by_crop(label, part, name_index)}
     for left, right in pairwise(segments):
         if label.is_in_note[left.end - 1] != label.is_in_note[right.start]:
             continue
@@ -39,6 +40,17 @@ def reject_partial_names(
     return [
         part.convert_to(Role.UNKNOWN) if part in partial_segments else part for part in segments
     ]
+
+
+def _is_cut_by_crop(label: LabelText, segment: Segment, name_index: NameIndex) -> bool:
+    """A photo that begins with "Glycol" or ends with "Zinc" has lost the rest of the name."""
+    if label.is_typed or segment.name is None or segment.role is not Role.INGREDIENT:
+        return False
+    is_last = segment.end == len(label.key) and not label.get_punctuation(segment.end).strip(" -")
+    if segment.start > 0 and not is_last:
+        return False
+    affixes = name_index.prefixes if is_last else name_index.suffixes
+    return _calculate_extension_odds(segment.name, affixes) > MIN_CROPPED_NAME_ODDS
 
 
 def _is_split_name(label: LabelText, left: Segment, right: Segment, name_index: NameIndex) -> bool:
@@ -64,33 +76,32 @@ def _is_name_with_fragment(
     if boundary is Boundary.NONE and match.edit_cost:
         return True
     fragment_key = label.key[fragment.start : fragment.end]
-    is_usually_extended = _calculate_extension_odds(match.name, match_affixes) > 1
-    if _is_stray_mark(label, fragment, boundary):
-        joined_key = label.key[left.start : right.end]
-        is_cut = (
-            boundary is Boundary.LINE and is_usually_extended and not label.is_digit(fragment.start)
-        )
-        return is_cut or match_affixes.measure_extensions(joined_key).total_frequency > 0
-    has_separator = (
-        any(map(label.has_separator, range(match.start + 1, match.end)))
-        and "," not in match.name.text
-    )
-    if match.role is Role.QUALIFIER or has_separator:
-        return True
+    odds = _calculate_extension_odds(match.name, match_affixes)
     # A separator is often lost here, so the more frequent reading wins.
     if boundary is Boundary.LINE or UNREADABLE_CHARACTER in fragment_key:
-        return is_usually_extended
+        return odds > 1 and not _is_number(label, fragment)
+    if _is_stray_mark(label, fragment, boundary):
+        joined_key = label.key[left.start : right.end]
+        return match_affixes.measure_extensions(joined_key).total_frequency > 0
     is_affix = fragment_affixes.measure_extensions(fragment_key).name_count >= MIN_AFFIX_NAME_COUNT
     if boundary is Boundary.SLASH:
-        return is_affix and is_usually_extended
-    if is_affix or (boundary is Boundary.NONE and not match.name.key.isascii()):
-        return True
-    can_extend = match_affixes.measure_extensions(match.name.key).name_count > 0
-    return can_extend if label.is_typed else is_usually_extended
+        return is_affix and odds > 1
+    return (
+        is_affix
+        or match.role is Role.QUALIFIER
+        or (boundary is Boundary.NONE and not match.name.key.isascii())
+        or any(map(label.has_separator, range(match.start + 1, match.end)))
+        # Typed text rarely loses a separator, so there any longer name is reason for doubt.
+        or odds > (0 if label.is_typed else 1)
+    )
+
+
+def _is_number(label: LabelText, fragment: Segment) -> bool:
+    return all(map(label.is_digit, range(fragment.start, fragment.end)))
 
 
 def _is_stray_mark(label: LabelText, fragment: Segment, boundary: Boundary) -> bool:
-    if all(map(label.is_digit, range(fragment.start, fragment.end))):
+    if _is_number(label, fragment):
         return boundary is not Boundary.HYPHEN
     max_length = MAX_STRAY_LENGTHS.get(boundary, DEFAULT_MAX_STRAY_LENGTH)
     return measure_key(label.key[fragment.start : fragment.end]) <= max_length

@@ -18,6 +18,8 @@ NOTE_CHARACTER_GAIN = 0.8
 MAX_RARITY_PENALTY = 2.5
 FREQUENCY_WEIGHT = 0.3
 INNER_SEPARATOR_PENALTY = 2.75
+# A name is not read across a separator if its part on one side is this much more frequent.
+MAX_PART_FREQUENCY_RATIO = 10
 EDGE_PENALTIES = {
     Boundary.INDIVISIBLE: math.inf,
     Boundary.NONE: 3.0,
@@ -49,7 +51,7 @@ def segment_label(label: LabelText, name_index: NameIndex) -> list[Segment]:
 def _choose_candidates(label: LabelText, name_index: NameIndex) -> list[Candidate]:
     candidates_by_end = defaultdict(list)
     for candidate in find_candidates(label, name_index):
-        if not (label.is_typed and _joins_two_names(label, candidate, name_index)):
+        if not _joins_separate_entries(label, candidate, name_index):
             candidates_by_end[candidate.end].append(candidate)
 
     best_scores = [0.0]
@@ -73,15 +75,19 @@ def _choose_candidates(label: LabelText, name_index: NameIndex) -> list[Candidat
     return chosen_candidates[::-1]
 
 
-def _joins_two_names(label: LabelText, candidate: Candidate, name_index: NameIndex) -> bool:
+def _joins_separate_entries(label: LabelText, candidate: Candidate, name_index: NameIndex) -> bool:
     """A typed "Copper, Tripeptide-1" is two ingredients, although it also spells a third."""
-    start, end = candidate.start, candidate.end
-    return any(
-        name_index.get_name(label.key[start:cut]) and name_index.get_name(label.key[cut:end])
-        for cut in range(start + 1, end)
-        if label.boundaries[cut] >= Boundary.SEPARATOR
-        and _count_crossed_separators(label, candidate)
-    )
+    if not _count_crossed_separators(label, candidate):
+        return False
+    start, end, joined_name, _ = candidate
+    max_frequency = MAX_PART_FREQUENCY_RATIO * (1 + joined_name.frequency)
+    for cut in range(start + 1, end):
+        if label.boundaries[cut] >= Boundary.SEPARATOR:
+            names = [name_index.get_name(key) for key in (label.key[start:cut], label.key[cut:end])]
+            frequency = max((name.frequency for name in names if name), default=0)
+            if (label.is_typed and all(names)) or frequency > max_frequency:
+                return True
+    return False
 
 
 def _score_candidate(label: LabelText, candidate: Candidate) -> float:
