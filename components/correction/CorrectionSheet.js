@@ -7,6 +7,12 @@ import { ErrorNotice } from '../Notice';
 import { OfflineBanner } from '../OfflineBanner';
 import { Sheet } from '../Sheet';
 
+// The last line repeats a failure, because the notice above may be scrolled out of view.
+const STATUS_MESSAGE_KEYS = {
+  pending: 'result.correction.saving',
+  error: 'result.correction.failed',
+};
+
 /** A `Sheet` that reports on the `correction` mutation. */
 export function CorrectionSheet({ correction, overline, title, onClose, children }) {
   function closeUnlessPending() {
@@ -24,7 +30,7 @@ export function CorrectionSheet({ correction, overline, title, onClose, children
       <View style={styles.status}>
         {correction.isPending && <ActivityIndicator color={colors.primaryText} />}
         <AppText variant="caption" align="center" style={styles.statusText}>
-          {t(correction.isPending ? 'result.correction.saving' : 'result.correction.free')}
+          {t(STATUS_MESSAGE_KEYS[correction.status] ?? 'result.correction.free')}
         </AppText>
       </View>
     </Sheet>

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { IngredientPicker } from './IngredientPicker';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { t } from '../../i18n';
@@ -10,9 +8,16 @@ import { Button } from '../Button';
 import { DeleteConfirmation } from '../DeleteConfirmation';
 
 /** Replaces or removes `entry`. A removal that could hide a warning asks first. */
-export function EntryCorrectionForm({ analysis, entry, isPending, onReplace, onRemove }) {
+export function EntryCorrectionForm({
+  analysis,
+  entry,
+  isPending,
+  isConfirmingRemoval,
+  onToggleConfirmation,
+  onReplace,
+  onRemove,
+}) {
   const disabled = useIsOffline() || isPending;
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const needsConfirmation = entry.matched || hasPossibleAlerts(entry);
   const name = entry.ingredient?.inciName ?? t('result.quotedText', { text: entry.rawText });
 
@@ -23,7 +28,7 @@ export function EntryCorrectionForm({ analysis, entry, isPending, onReplace, onR
         confirmLabel={t('result.correction.confirmRemove')}
         isBusy={isPending}
         onConfirm={onRemove}
-        onCancel={() => setIsConfirmingRemoval(false)}
+        onCancel={onToggleConfirmation}
       />
     );
   }
@@ -44,7 +49,7 @@ export function EntryCorrectionForm({ analysis, entry, isPending, onReplace, onR
         variant="secondary"
         label={t(entry.matched ? 'result.correction.remove' : 'result.correction.notIngredient')}
         disabled={disabled}
-        onPress={needsConfirmation ? () => setIsConfirmingRemoval(true) : onRemove}
+        onPress={needsConfirmation ? onToggleConfirmation : onRemove}
       />
     </>
   );

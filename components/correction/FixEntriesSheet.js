@@ -15,6 +15,7 @@ import { TextButton } from '../TextButton';
 export function FixEntriesSheet({ analysis, entries, onClose }) {
   const correction = useCorrectAnalysis(analysis.id);
   const [entryIndex, setEntryIndex] = useState(0);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const entry = entries[entryIndex];
   // After a fast reply, the second press of a double tap would otherwise correct the next entry.
   const isEntryChanging = useDebouncedValue(entryIndex) !== entryIndex;
@@ -24,6 +25,7 @@ export function FixEntriesSheet({ analysis, entries, onClose }) {
   function showNextEntry() {
     if (entryIndex + 1 < entries.length) {
       setEntryIndex(entryIndex + 1);
+      setIsConfirmingRemoval(false);
     } else {
       onClose();
     }
@@ -42,7 +44,7 @@ export function FixEntriesSheet({ analysis, entries, onClose }) {
     <CorrectionSheet
       correction={correction}
       overline={overline}
-      title={t('result.correction.title')}
+      title={t(isConfirmingRemoval ? 'result.correction.removeTitle' : 'result.correction.title')}
       onClose={onClose}
     >
       <EntryCorrectionForm
@@ -50,6 +52,8 @@ export function FixEntriesSheet({ analysis, entries, onClose }) {
         analysis={analysis}
         entry={entry}
         isPending={correction.isPending || isEntryChanging}
+        isConfirmingRemoval={isConfirmingRemoval}
+        onToggleConfirmation={() => setIsConfirmingRemoval(!isConfirmingRemoval)}
         onReplace={(ingredientId) => submitCorrection({ ingredientId })}
         onRemove={() => submitCorrection()}
       />

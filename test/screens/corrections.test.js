@@ -69,7 +69,7 @@ test('asks before removing an entry that may raise an alert', async () => {
 
   await pressControl("This isn't an ingredient");
 
-  expect(screen.getByText(/^Remove “Ret1no”\?/)).toBeOnTheScreen();
+  expect(screen.getByText(/^“Ret1no” will no longer count/)).toBeOnTheScreen();
   expect(server.listRequests('remove_analysis_ingredient')).toEqual([]);
 });
 
