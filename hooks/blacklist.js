@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 
 import { useApi } from '../contexts/SessionContext';
 import { useShowToast } from '../contexts/ToastContext';
-import { ignoreNotFound } from '../services/api/ApiError';
 import { invalidateAlerts } from '../services/api/analysisCache';
+import { ignoreNotFound } from '../services/api/ApiError';
 import { mutationKeys, queryKeys } from '../services/api/queryKeys';
 import { addEntry, findEntry, removeEntry } from '../utils/blacklistEntries';
 import { getErrorMessage } from '../utils/errorMessages';

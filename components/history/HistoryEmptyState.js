@@ -64,10 +64,9 @@ function HiddenScansState({ count }) {
     <EmptyState
       icon="time-outline"
       title={t('history.hidden.title')}
-      message={`${t('history.hidden.explanation')} ${t('history.hidden.count', { count })}`}
+      message={`${t('history.hidden.count', { count })} ${t('history.hidden.explanation')}`}
     >
       <Button
-        icon="sparkles-outline"
         label={t('history.hidden.action', { count })}
         onPress={() => router.navigate('/paywall')}
       />

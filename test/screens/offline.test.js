@@ -182,6 +182,21 @@ describe('the offline copy', () => {
     expect(screen.queryByText(/don't include your latest/)).toBeNull();
   });
 
+  test("has the new alerts when the change overlaps History's first fetch", async () => {
+    let firstFetch;
+    const { device } = await renderApp({
+      initialUrl: '/blacklist',
+      serverState: { analyses: createSampleAnalyses() },
+      prepareServer: (server) => (firstFetch = delayNextReply(server, 'GET', '/analyses')),
+    });
+    await pressControl('Add Silicones');
+    await firstFetch.deliverReply();
+
+    await relaunchOffline(device, '/history');
+
+    expect(getRow('Night cream')).toHaveAccessibleName(/Alert: Blacklist/);
+  });
+
   test('warns when its alerts could not be refetched after a change', async () => {
     const { server, device } = await renderSampleAccount('/blacklist');
     server.failOperation('list_analyses', 503, 'database_unavailable');
