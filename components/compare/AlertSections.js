@@ -1,7 +1,10 @@
+import { useIsMutating } from '@tanstack/react-query';
+
 import { ComparisonRow } from './ComparisonRow';
 import { useHasStaleAlerts } from '../../hooks/analyses';
 import { useBlacklist } from '../../hooks/blacklist';
 import { t } from '../../i18n';
+import { mutationKeys } from '../../services/api/queryKeys';
 import { describeAlertReason, describeProhibition } from '../../utils/resultDescriptions';
 import { Notice } from '../Notice';
 import { NoAlertsCard } from '../result/NoAlertsCard';
@@ -10,7 +13,8 @@ import { SectionHeading } from '../SectionHeading';
 
 /** Banned ingredients, then the user's alerts by kind. */
 export function AlertSections({ analyses, prohibitedRows, alertGroups }) {
-  const hasStaleAlerts = useHasStaleAlerts(...analyses);
+  const isBlacklistChanging = useIsMutating({ mutationKey: mutationKeys.blacklistChange }) > 0;
+  const hasStaleAlerts = useHasStaleAlerts(...analyses) || isBlacklistChanging;
   const hasProhibited = prohibitedRows.length > 0;
   const hasAlerts = alertGroups.length > 0;
   const mayLackAlerts = hasStaleAlerts || analyses.some(({ partlyRead }) => partlyRead);

@@ -15,7 +15,7 @@ export function LockedState() {
   const { title, message, action } = t('compare.locked');
   return (
     <StateScreen>
-      <EmptyState icon="git-compare-outline" title={title} message={message}>
+      <EmptyState title={title} message={message}>
         <Button
           icon="sparkles-outline"
           label={action}

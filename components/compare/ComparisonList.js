@@ -7,8 +7,8 @@ import { ProductCards } from './ProductCards';
 import { useScrollProps } from '../../contexts/ScreenInsetsContext';
 import { t } from '../../i18n';
 import { compareAnalyses } from '../../utils/comparison';
+import { RISK_TONES } from '../../utils/ingredientRatings';
 import { describeIngredient } from '../../utils/resultDescriptions';
-import { joinDetails } from '../../utils/textFormat';
 import { colors, spacing } from '../../utils/theme';
 import { RowGroup } from '../Card';
 import { DisclaimerFooter } from '../DisclaimerFooter';
@@ -18,6 +18,7 @@ import { IngredientTags } from '../result/IngredientTags';
 import { StatusNote } from '../result/StatusCard';
 import { RowGroupItem } from '../RowGroupItem';
 import { SectionHeading } from '../SectionHeading';
+import { Tag } from '../Tag';
 
 /** Sets two finished analyses side by side, without ranking them. */
 export function ComparisonList({ analyses, refreshControl }) {
@@ -77,35 +78,39 @@ function ComparisonSummary({ analyses, prohibitedRows, alertGroups, flaggedRows 
 
 function ListSectionHeader({ section: { key, data } }) {
   return (
-    <View style={styles.sectionHeader}>
-      <SectionHeading title={t(`compare.${key}.heading`, { count: data.length })} />
+    <>
+      <View style={styles.sectionHeading}>
+        <SectionHeading title={t(`compare.${key}.heading`, { count: data.length })} />
+      </View>
       {data.length === 0 && (
         <RowGroup>
           <StatusNote message={t(`compare.${key}.empty`)} />
         </RowGroup>
       )}
-    </View>
+    </>
   );
 }
 
 function RatedRow({ analyses, row }) {
   const { ingredient, highlightRed } = row.entry;
-  const riskLabel =
-    ingredient.riskLevel !== 'low' && t(`ingredient.riskLevels.${ingredient.riskLevel}`);
+  const { riskLevel } = ingredient;
+  const riskTag = riskLevel !== 'low' && (
+    <Tag hasDot label={t(`ingredient.riskLevels.${riskLevel}`)} tone={RISK_TONES[riskLevel]} />
+  );
   return (
     <ComparisonRow
       analyses={analyses}
       row={row}
       titleColor={highlightRed && colors.danger}
-      subtitle={joinDetails([riskLabel, describeIngredient(ingredient)])}
+      subtitle={describeIngredient(ingredient)}
     >
-      <IngredientTags entry={row.entry} />
+      <IngredientTags entry={row.entry} leadingTag={riskTag} />
     </ComparisonRow>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
-  sectionHeader: { gap: spacing.md, paddingVertical: spacing.md },
+  sectionHeading: { paddingVertical: spacing.md },
   footer: { marginTop: spacing.md },
 });

@@ -11,6 +11,8 @@ import { t } from '../../i18n';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { RowGroup } from '../Card';
+import { ListRow } from '../ListRow';
 import { ErrorNotice } from '../Notice';
 import { TextField } from '../TextField';
 
@@ -86,6 +88,11 @@ export function MethodStep({ email, onEmailChange, onCodeSent, onLinked }) {
           enterKeyHint="send"
         />
       )}
+      <RowGroup>
+        {t('account.link.benefits').map((benefit) => (
+          <ListRow key={benefit.title} accessible {...benefit} />
+        ))}
+      </RowGroup>
     </LinkForm>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
@@ -5,7 +6,9 @@ import { playSelectionHaptic } from '../../utils/haptics';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { TextButton } from '../TextButton';
 import { Touchable } from '../Touchable';
+import { WrappingRow } from '../WrappingRow';
 
 export function DisclaimerCard({ isAccepted, onAcceptedChange }) {
   function toggleAcceptance() {
@@ -18,15 +21,26 @@ export function DisclaimerCard({ isAccepted, onAcceptedChange }) {
       <AppText variant="caption" color={colors.textBody}>
         {t('common.disclaimer')}
       </AppText>
-      <Touchable
-        role="checkbox"
-        aria-checked={isAccepted}
-        onPress={toggleAcceptance}
-        style={styles.checkbox}
-      >
-        <Icon name={isAccepted ? 'checkbox' : 'square-outline'} size={26} color={colors.primary} />
-        <AppText variant="bodyStrong">{t('onboarding.acceptDisclaimer')}</AppText>
-      </Touchable>
+      <WrappingRow>
+        <Touchable
+          role="checkbox"
+          aria-checked={isAccepted}
+          onPress={toggleAcceptance}
+          style={styles.checkbox}
+        >
+          <Icon
+            name={isAccepted ? 'checkbox' : 'square-outline'}
+            size={26}
+            color={colors.primary}
+          />
+          <AppText variant="bodyStrong">{t('onboarding.acceptDisclaimer')}</AppText>
+        </Touchable>
+        <TextButton
+          role="link"
+          label={t('about.terms.name')}
+          onPress={() => router.navigate('/about/terms')}
+        />
+      </WrappingRow>
     </View>
   );
 }
@@ -40,6 +54,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryBackground,
   },
   checkbox: {
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

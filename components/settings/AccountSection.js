@@ -6,6 +6,7 @@ import { useIsAppleSignInAvailable } from '../../hooks/accountLinking';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { t } from '../../i18n';
 import { colors } from '../../utils/theme';
+import { AppText } from '../AppText';
 import { RowGroup } from '../Card';
 import { ListRow } from '../ListRow';
 import { SectionHeading } from '../SectionHeading';
@@ -23,11 +24,11 @@ export function AccountSection({ account }) {
       <SectionHeading title={t('account.settings.accountHeading')} />
       <RowGroup>
         {account.email ? (
-          <LinkedRow
-            icon="mail-outline"
-            title={t('account.settings.email')}
-            subtitle={account.email}
-          />
+          <LinkedRow icon="mail-outline" title={t('account.settings.email')}>
+            <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle">
+              {account.email}
+            </AppText>
+          </LinkedRow>
         ) : (
           <ListRow
             icon="mail-outline"

@@ -21,13 +21,16 @@ test('names the four sources', async () => {
   expect(screen.getAllByText(/^(CosIng|CIR|TFDA|MHLW)$/)).toHaveLength(4);
 });
 
-test('opens the privacy policy from Onboarding while offline', async () => {
+test.each([
+  ['Private', 'button', 'Privacy policy'],
+  ['Terms of use', 'link', 'Terms of use'],
+])('opens a page offline from the "%s" %s of Onboarding', async (name, role, expectedTitle) => {
   const { device } = await renderApp({ isSignedIn: false });
   await setOnline(device, false);
 
-  await pressControl('Private');
+  await pressControl(name, role);
 
-  expect(screen.getByRole('heading', { name: 'Your photos' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeVisible();
 });
 
 test('goes back to Onboarding from a page that a signed-out user opened by a link', async () => {

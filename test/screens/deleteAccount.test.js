@@ -53,16 +53,14 @@ test.each([
 });
 
 test("opens the store's settings from the billing warning", async () => {
-  const openUrl = jest.fn(async () => {});
-  await renderConfirmation({
+  const { device } = await renderConfirmation({
     serverState: { entitlement: createEntitlement() },
-    services: { openUrl },
   });
 
   // The first button of that name is the Settings row behind the sheet.
   fireEvent.press(screen.getAllByRole('button', { name: 'Manage subscription' })[1]);
 
-  expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('apple.com'));
+  expect(device.services.openUrl).toHaveBeenCalledWith(expect.stringContaining('apple.com'));
 });
 
 test('shows no billing warning to a free user', async () => {

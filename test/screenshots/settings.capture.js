@@ -30,7 +30,7 @@ for (const [state, entitlement] of Object.entries(ENTITLEMENTS_BY_STATE)) {
 captureState('settings-linked', async ({ page, openApp }) => {
   const email = 'mia.alexandra.lindqvist-okafor@students.example.com';
   await openApp({ initialUrl, serverState: { email, isAppleLinked: true } });
-  return page.getByText(/^Dewcode \d/);
+  return page.getByText('Sources and method');
 });
 
 captureState('settings-loading', async ({ page, openApp }) => {
