@@ -9,6 +9,9 @@ import { FakeServer } from '../fake-server/FakeServer';
 // Enough for a chain of several requests, each started by the render that follows the last reply.
 const FLUSH_ROUND_COUNT = 8;
 
+// React records a stack for every element that it creates, and Jest sets the depth to 100.
+Error.stackTraceLimit = 10;
+
 let currentServer;
 
 afterEach(() => {
