@@ -114,6 +114,12 @@ def test_name_wrapped_over_three_narrow_lines_stays_whole(match_photos):
     assert result == ["aqua", "peg-40-hydrogenated-castor-oil", "urea"]
 
 
+def test_comma_inside_a_name_does_not_join_the_lines_around_it(match_text):
+    result = match_text("PEG-8\nDimethicone\n1,2-Hexanediol")
+
+    assert result == ["peg-8", "dimethicone", "1-2-hexanediol"]
+
+
 def test_raw_text_is_what_was_printed(matcher):
     entries = matcher.match_typed_text("GLYCERlN, Zea Mays (Corn)\nStarch")
 

@@ -43,6 +43,7 @@ BOUNDARY_PATTERNS = (
 LINE_ENDING = re.compile(r"\r\n?|[\v\f\x85\u2028\u2029]")
 ENTRY_LINE_BREAK = re.compile(r"(?<!-)\n(?=[^\S\n]*\S)")
 INNER_FULL_STOP = re.compile(r"\S{3}\. \S")
+WITHIN_ENTRY_PUNCTUATION = re.compile(r"\b\d(?:,\d)+-|\([^()]*\)")
 # Fewer lines with no separator, next to lines with one, are a name wrapped in a narrow column.
 MIN_SINGLE_ENTRY_LINE_COUNT = 4
 NUMBER = r"(?:(?<![\d-])\d{1,3}(?:,\d{1,3}){1,2}|(?<!\d)\d{1,7})(?:\.\d{1,7})?"
@@ -107,7 +108,8 @@ def _separate_single_entry_lines(block: str) -> str:
 
 
 def _has_separator(line: str) -> bool:
-    return bool(SEPARATOR.search(line) or INNER_FULL_STOP.search(line))
+    text = WITHIN_ENTRY_PUNCTUATION.sub("", line)
+    return bool(SEPARATOR.search(text) or INNER_FULL_STOP.search(text))
 
 
 def _classify_adjacent_characters(left: str, right: str) -> Boundary:
