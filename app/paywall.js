@@ -7,7 +7,7 @@ import { SubscribedSummary } from '../components/paywall/SubscribedSummary';
 import { Screen } from '../components/Screen';
 import { useAccount } from '../hooks/account';
 import { useCheckout } from '../hooks/billing';
-import { navigateBack } from '../utils/navigation';
+import { useNavigateBack } from '../hooks/useNavigateBack';
 import { colors } from '../utils/theme';
 
 const GRADIENT = {
@@ -17,6 +17,7 @@ const GRADIENT = {
 };
 
 export default function PaywallScreen() {
+  const navigateBack = useNavigateBack();
   const { data: account } = useAccount();
   const checkout = useCheckout({ onActivated: navigateBack });
   const isSubscribed = account?.plan === 'premium';

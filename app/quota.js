@@ -5,10 +5,11 @@ import { QuotaOptions } from '../components/quota/QuotaOptions';
 import { SheetPanel } from '../components/Sheet';
 import { useAccount } from '../hooks/account';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useNavigateBack } from '../hooks/useNavigateBack';
 import { t } from '../i18n';
-import { navigateBack } from '../utils/navigation';
 
 export default function QuotaScreen() {
+  const navigateBack = useNavigateBack();
   const accountQuery = useAccount();
   const account = accountQuery.data;
   const heading = account ? getHeading(account) : { title: t('premium.quota.loadingTitle') };

@@ -2,15 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useNavigateBack } from '../hooks/useNavigateBack';
 import { t } from '../i18n';
-import { navigateBack } from '../utils/navigation';
 import { outlinedSurface, radii, shadows, sizes, spacing } from '../utils/theme';
 import { LIMITED_FONT_SCALE } from '../utils/typography';
 
 const DISMISS_ICONS = { back: 'chevron-back', close: 'close' };
 
 /** The floating bar of a pushed screen. `dismissKind` is "back", "close" or null. */
-export function NavigationBar({ title, dismissKind = 'back', onDismiss = navigateBack, actions }) {
+export function NavigationBar({ title, dismissKind = 'back', actions }) {
+  const navigateBack = useNavigateBack();
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
@@ -18,7 +19,7 @@ export function NavigationBar({ title, dismissKind = 'back', onDismiss = navigat
           <IconButton
             icon={DISMISS_ICONS[dismissKind]}
             label={t(`common.${dismissKind}`)}
-            onPress={onDismiss}
+            onPress={navigateBack}
           />
         )}
       </View>

@@ -3,16 +3,16 @@ import { useCallback, useEffect } from 'react';
 
 import { POLL_INTERVAL_MS, useAnalysis } from './analyses';
 import { useRetainedInput } from './submissions';
+import { useNavigateBack } from './useNavigateBack';
 import { useScanStore } from '../contexts/ScanContext';
 import { isInputFailure } from '../utils/analysisProgress';
 import { isRunning } from '../utils/analysisStatus';
 import { playSelectionHaptic, playSuccessHaptic } from '../utils/haptics';
-import { navigateBack } from '../utils/navigation';
 
 /** Most analyses finish before the first regular poll. */
 export const EARLY_POLL_DELAY_MS = 1000;
 /** How long the four completed steps are shown before Result opens. */
-export const RESULT_DELAY_MS = 700;
+const RESULT_DELAY_MS = 700;
 
 /** Follows an analysis on Progress, and leaves that screen once it has nothing more to show. */
 export function useAnalysisProgress(analysisId) {
@@ -78,6 +78,7 @@ function useResultRedirect({ id, status } = {}) {
 
 /** Typed text returns to its editor after a cancellation, or a failure that editing can fix. */
 function useAbortRedirect(analysis, hasRetainedText) {
+  const navigateBack = useNavigateBack();
   const analysisId = analysis?.id;
   const isCancelled = analysis?.status === 'cancelled';
   const failureCode = analysis && isInputFailure(analysis) ? analysis.errorCode : undefined;
@@ -88,6 +89,6 @@ function useAbortRedirect(analysis, hasRetainedText) {
       } else if (isCancelled) {
         navigateBack();
       }
-    }, [analysisId, failureCode, hasRetainedText, isCancelled]),
+    }, [analysisId, failureCode, hasRetainedText, isCancelled, navigateBack]),
   );
 }

@@ -1,8 +1,22 @@
-import { useSession } from '../contexts/SessionContext';
-import { getStartRoute, navigateBackOrTo } from '../utils/navigation';
+import { router, useNavigation } from 'expo-router';
+import { useCallback } from 'react';
 
-/** `navigateBack` for a screen that is also reachable during onboarding, when Home is protected. */
+import { useSession } from '../contexts/SessionContext';
+import { getStartRoute } from '../utils/navigation';
+
+/** Returns a function that closes the screen. One that a link opened leads to the start route. */
 export function useNavigateBack() {
-  const session = useSession();
-  return () => navigateBackOrTo(getStartRoute(session));
+  const navigation = useNavigation();
+  const startRoute = getStartRoute(useSession());
+  return useCallback(() => {
+    // The second press of a double tap would otherwise close the previous screen too.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (navigation.canGoBack()) {
+      navigation.goBack();
+    } else {
+      router.replace(startRoute);
+    }
+  }, [navigation, startRoute]);
 }

@@ -7,20 +7,18 @@ import { NavigationBar } from '../../components/NavigationBar';
 import { PageHeading } from '../../components/PageHeading';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useNavigateBack } from '../../hooks/useNavigateBack';
 import { t } from '../../i18n';
 import { ABOUT_PAGES } from '../../utils/aboutPages';
 
 export default function AboutScreen() {
   const { page } = useLocalSearchParams();
-  const navigateBack = useNavigateBack();
   if (!ABOUT_PAGES.some((aboutPage) => aboutPage.page === page)) {
     return <UnknownRouteScreen />;
   }
 
   const { name, title, summary, sections } = t(`about.${page}`);
   return (
-    <Screen header={<NavigationBar title={name} onDismiss={navigateBack} />}>
+    <Screen header={<NavigationBar title={name} />}>
       <ScrollContent>
         <PageHeading title={title} subtitle={summary} />
         {page === 'sources' ? <SourcesAndMethod /> : <TextSections sections={sections} />}

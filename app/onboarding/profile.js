@@ -13,14 +13,12 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useSession, useSessionManager } from '../../contexts/SessionContext';
 import { useAccount, useSaveProfile } from '../../hooks/account';
-import { useNavigateBack } from '../../hooks/useNavigateBack';
 import { t } from '../../i18n';
 import { PROFILE_ALERT_KINDS } from '../../utils/alertKinds';
 
 export default function ProfileSetupScreen() {
   const lostAccount = useSession()?.lostAccount;
   const { confirmProfile } = useSessionManager();
-  const navigateBack = useNavigateBack();
   const accountQuery = useAccount();
   const saveProfile = useSaveProfile();
   const [changedFlags, setChangedFlags] = useState({});
@@ -39,7 +37,6 @@ export default function ProfileSetupScreen() {
         <NavigationBar
           title={t('onboarding.profile.navigationTitle')}
           dismissKind={lostAccount ? null : 'back'}
-          onDismiss={navigateBack}
         />
       }
       footer={

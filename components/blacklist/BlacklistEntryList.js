@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { useTabListProps } from '../../hooks/useTabListProps';
 import { describeTarget, getTargetKey } from '../../utils/blacklistEntries';
-import { openIngredientCard } from '../../utils/ingredientNavigation';
+import { openIngredientCard } from '../../utils/navigation';
 import { NAME_LINE_LIMIT } from '../../utils/textFormat';
 import { spacing } from '../../utils/theme';
 import { ListRow } from '../ListRow';

@@ -7,15 +7,16 @@ import { FrameGuide } from './FrameGuide';
 import { ShutterButton } from './ShutterButton';
 import { useServices } from '../../contexts/ServicesContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useNavigateBack } from '../../hooks/useNavigateBack';
 import { t } from '../../i18n';
 import { playSelectionHaptic } from '../../utils/haptics';
-import { navigateBack } from '../../utils/navigation';
 import { colors, sizes, spacing } from '../../utils/theme';
 import { DarkIconButton } from '../scan/DarkIconButton';
 import { LightStatusBar } from '../scan/LightStatusBar';
 
 /** `onCapture` receives a function that takes the photo and resolves to its URI. */
 export function Viewfinder({ hintName, isCapturing, onCapture, onImport, onMountError }) {
+  const navigateBack = useNavigateBack();
   const { Preview } = useServices().camera;
   const previewRef = useRef(null);
   const [isReady, setIsReady] = useState(false);

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PresenceMark } from './PresenceMark';
 import { t } from '../../i18n';
-import { openIngredientCard } from '../../utils/ingredientNavigation';
+import { openIngredientCard } from '../../utils/navigation';
 import { getProductName } from '../../utils/productName';
 import { joinSentences, NAME_LINE_LIMIT } from '../../utils/textFormat';
 import { spacing } from '../../utils/theme';

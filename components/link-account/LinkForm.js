@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { useNavigateBack } from '../../hooks/useNavigateBack';
 import { t } from '../../i18n';
 import { spacing } from '../../utils/theme';
 import { NavigationBar } from '../NavigationBar';
@@ -11,12 +10,8 @@ import { ScrollContent } from '../ScrollContent';
 
 /** The frame of one step of linking. `footer` stays above the keyboard. */
 export function LinkForm({ title, subtitle, footer, children }) {
-  const navigateBack = useNavigateBack();
   return (
-    <Screen
-      header={<NavigationBar title={t('account.link.navigationTitle')} onDismiss={navigateBack} />}
-      footer={footer}
-    >
+    <Screen header={<NavigationBar title={t('account.link.navigationTitle')} />} footer={footer}>
       <ScrollContent contentStyle={styles.content}>
         <PageHeading title={title} subtitle={subtitle} />
         <OfflineBanner message={t('account.link.offlineMessage')} />

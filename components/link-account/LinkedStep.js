@@ -3,15 +3,16 @@ import { useEffect } from 'react';
 
 import { useSession } from '../../contexts/SessionContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useNavigateBack } from '../../hooks/useNavigateBack';
 import { t } from '../../i18n';
 import { playSuccessHaptic } from '../../utils/haptics';
-import { navigateBack } from '../../utils/navigation';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';
 import { ScrollContent } from '../ScrollContent';
 
 export function LinkedStep({ isExistingAccount }) {
+  const navigateBack = useNavigateBack();
   const session = useSession();
   const { title, message } = t(
     `account.linked.${isExistingAccount ? 'existingAccount' : 'newAccount'}`,

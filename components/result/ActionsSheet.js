@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useDeleteAnalysis, useUpdateAnalysis } from '../../hooks/analysisEdits';
+import { useNavigateBack } from '../../hooks/useNavigateBack';
 import { t } from '../../i18n';
-import { navigateBack } from '../../utils/navigation';
 import { MAX_PRODUCT_NAME_LENGTH } from '../../utils/productName';
 import { colors } from '../../utils/theme';
 import { Button } from '../Button';
@@ -17,6 +17,7 @@ import { TextField } from '../TextField';
  * typed name survives a dismissal or a failed save.
  */
 export function ActionsSheet({ analysis, step, onChangeStep, onEditList }) {
+  const navigateBack = useNavigateBack();
   const updateAnalysis = useUpdateAnalysis(analysis);
   const deleteAnalysis = useDeleteAnalysis();
   const [draftName, setDraftName] = useState(null);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBlacklist } from '../../hooks/blacklist';
 import { t } from '../../i18n';
-import { openIngredientCard } from '../../utils/ingredientNavigation';
+import { openIngredientCard } from '../../utils/navigation';
 import { describeAlertReason } from '../../utils/resultDescriptions';
 import { NAME_LINE_LIMIT, summarizeEntryNames, truncateName } from '../../utils/textFormat';
 import { colors } from '../../utils/theme';

@@ -1,6 +1,6 @@
 import { StatusCard } from './StatusCard';
 import { t } from '../../i18n';
-import { openIngredientCard } from '../../utils/ingredientNavigation';
+import { openIngredientCard } from '../../utils/navigation';
 import { describeProhibition } from '../../utils/resultDescriptions';
 import { joinSentences } from '../../utils/textFormat';
 import { ListRow } from '../ListRow';
