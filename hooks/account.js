@@ -4,9 +4,7 @@ import { useApi, useSessionManager } from '../contexts/SessionContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { t } from '../i18n';
 import { invalidateAlerts } from '../services/api/analysisCache';
-import { queryKeys } from '../services/api/queryKeys';
-
-const SAVE_PROFILE_MUTATION_KEY = ['save-profile'];
+import { mutationKeys, queryKeys } from '../services/api/queryKeys';
 
 export function useAccount() {
   const api = useApi();
@@ -30,7 +28,7 @@ export function useSaveProfile({ onError } = {}) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationKey: SAVE_PROFILE_MUTATION_KEY,
+    mutationKey: mutationKeys.profileChange,
     // Saves run one at a time, so each builds on the last profile that the server confirmed.
     scope: { id: 'profile' },
     mutationFn: async (changedFlags) => {
@@ -51,7 +49,7 @@ export function useSaveProfile({ onError } = {}) {
 /** Returns `savedProfile` with the changes that are still being saved. A failed one drops out. */
 export function useOptimisticProfile(savedProfile) {
   const pendingChanges = useMutationState({
-    filters: { mutationKey: SAVE_PROFILE_MUTATION_KEY, status: 'pending' },
+    filters: { mutationKey: mutationKeys.profileChange, status: 'pending' },
     select: (mutation) => mutation.state.variables,
   });
   return Object.assign({}, savedProfile, ...pendingChanges);

@@ -1,5 +1,4 @@
 import {
-  skipToken,
   useInfiniteQuery,
   useMutationState,
   useQuery,
@@ -108,15 +107,6 @@ export function useNextPageFetch(historyQuery, isNeeded) {
       fetchNextPage({ cancelRefetch: false });
     }
   }, [shouldFetch, data?.pageCount, fetchNextPage]);
-}
-
-/** Tells whether the profile or the blacklist changed after any of `analyses` was fetched. */
-export function useHasStaleAlerts(...analyses) {
-  const { data: changedAt = 0 } = useQuery({
-    queryKey: queryKeys.alertCriteriaChangedAt,
-    queryFn: skipToken,
-  });
-  return analyses.some(({ fetchedAt }) => fetchedAt < changedAt);
 }
 
 function flattenPages(pages, deletedIds) {

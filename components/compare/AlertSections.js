@@ -1,10 +1,7 @@
-import { useIsMutating } from '@tanstack/react-query';
-
 import { ComparisonRow } from './ComparisonRow';
-import { useHasStaleAlerts } from '../../hooks/analyses';
 import { useBlacklist } from '../../hooks/blacklist';
+import { useIsAwaitingAlerts } from '../../hooks/staleAlerts';
 import { t } from '../../i18n';
-import { mutationKeys } from '../../services/api/queryKeys';
 import { describeAlertReason, describeProhibition } from '../../utils/resultDescriptions';
 import { Notice } from '../Notice';
 import { NoAlertsCard } from '../result/NoAlertsCard';
@@ -13,14 +10,13 @@ import { SectionHeading } from '../SectionHeading';
 
 /** Banned ingredients, then the user's alerts by kind. */
 export function AlertSections({ analyses, prohibitedRows, alertGroups }) {
-  const isBlacklistChanging = useIsMutating({ mutationKey: mutationKeys.blacklistChange }) > 0;
-  const hasStaleAlerts = useHasStaleAlerts(...analyses) || isBlacklistChanging;
+  const isAwaitingAlerts = useIsAwaitingAlerts(analyses);
   const hasProhibited = prohibitedRows.length > 0;
   const hasAlerts = alertGroups.length > 0;
-  const mayLackAlerts = hasStaleAlerts || analyses.some(({ partlyRead }) => partlyRead);
+  const mayLackAlerts = isAwaitingAlerts || analyses.some(({ partlyRead }) => partlyRead);
   return (
     <>
-      {hasStaleAlerts && <Notice icon="sync-outline" message={t('compare.staleAlerts')} />}
+      {isAwaitingAlerts && <Notice icon="sync-outline" message={t('compare.staleAlerts')} />}
       {hasProhibited && <ProhibitedCard analyses={analyses} rows={prohibitedRows} />}
       {hasAlerts && <SectionHeading title={t('compare.alertsHeading')} />}
       {alertGroups.map((group) => (

@@ -1,14 +1,11 @@
-import { useIsMutating } from '@tanstack/react-query';
-
 import { AlertsBanner } from './AlertsBanner';
 import { NoAlertsCard } from './NoAlertsCard';
 import { PartlyReadCard } from './PartlyReadCard';
 import { ProhibitedNotice } from './ProhibitedNotice';
 import { StatusCard, StatusNote } from './StatusCard';
-import { useHasStaleAlerts } from '../../hooks/analyses';
+import { useIsAwaitingAlerts } from '../../hooks/staleAlerts';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { t } from '../../i18n';
-import { mutationKeys } from '../../services/api/queryKeys';
 import {
   groupAlerts,
   listPossibleMatches,
@@ -20,8 +17,7 @@ import { TextButton } from '../TextButton';
 /** Everything that must be read before the score. */
 export function ResultWarnings({ analysis, hasRefetchFailed, onCorrectEntries }) {
   const isOffline = useIsOffline();
-  const isBlacklistChanging = useIsMutating({ mutationKey: mutationKeys.blacklistChange }) > 0;
-  const hasStaleAlerts = useHasStaleAlerts(analysis) || isBlacklistChanging;
+  const isAwaitingAlerts = useIsAwaitingAlerts([analysis]);
   const prohibitedEntries = listProhibitedEntries(analysis);
   const unrecognizedEntries = listUnrecognizedEntries(analysis);
   const groups = groupAlerts(analysis);
@@ -35,7 +31,7 @@ export function ResultWarnings({ analysis, hasRefetchFailed, onCorrectEntries })
   return (
     <>
       {prohibitedEntries.length > 0 && <ProhibitedNotice entries={prohibitedEntries} />}
-      {hasStaleAlerts && <StaleAlertsCard isDisconnected={isOffline || hasRefetchFailed} />}
+      {isAwaitingAlerts && <StaleAlertsCard isDisconnected={isOffline || hasRefetchFailed} />}
       {hasAlerts && (
         <AlertsBanner
           groups={groups}
@@ -52,7 +48,7 @@ export function ResultWarnings({ analysis, hasRefetchFailed, onCorrectEntries })
           onFix={fixEntries}
         />
       )}
-      {!hasAlerts && !hasStaleAlerts && !analysis.partlyRead && (
+      {!hasAlerts && !isAwaitingAlerts && !analysis.partlyRead && (
         <NoAlertsCard hasProhibitedNotice={prohibitedEntries.length > 0}>
           {uncheckedNote}
         </NoAlertsCard>

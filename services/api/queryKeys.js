@@ -21,4 +21,5 @@ export const queryKeys = {
 export const mutationKeys = {
   analysisDeletion: ['analysis-deletion'],
   blacklistChange: ['blacklist-change'],
+  profileChange: ['profile-change'],
 };
