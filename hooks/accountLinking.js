@@ -2,11 +2,12 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
 import { useApi, useSessionManager } from '../contexts/SessionContext';
+import { queryKeys } from '../services/api/queryKeys';
 
 export function useIsAppleSignInAvailable() {
   const { appleSignIn } = useServices();
   const { data: isAvailable = false } = useQuery({
-    queryKey: ['apple-sign-in-availability'],
+    queryKey: queryKeys.appleSignInAvailability,
     queryFn: () => appleSignIn.checkAvailability(),
     networkMode: 'always',
     staleTime: Infinity,

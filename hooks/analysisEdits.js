@@ -13,7 +13,7 @@ export function useUpdateAnalysis(analysis) {
   const api = useApi();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
-  const mutationKey = ['update-analysis', analysis.id];
+  const mutationKey = mutationKeys.analysisUpdate(analysis.id);
   return useMutation({
     mutationKey,
     scope: { id: analysis.id },

@@ -4,6 +4,7 @@ import { usePurchaseDelivery } from './deliveries';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { t } from '../i18n';
+import { queryKeys } from '../services/api/queryKeys';
 import { playSuccessHaptic } from '../utils/haptics';
 
 const ACTIVATED_OUTCOMES = ['purchased', 'restored'];
@@ -11,7 +12,7 @@ const ACTIVATED_OUTCOMES = ['purchased', 'restored'];
 export function usePlans() {
   const { billing } = useServices();
   // Not cached, because a purchase or another store account changes the eligibility for a trial.
-  return useQuery({ queryKey: ['store-plans'], queryFn: () => billing.getPlans(), gcTime: 0 });
+  return useQuery({ queryKey: queryKeys.storePlans, queryFn: () => billing.getPlans(), gcTime: 0 });
 }
 
 /** The Paywall's actions. They share one mutation, so only the latest outcome is shown. */

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useRewardDelivery } from './deliveries';
 import { useServices } from '../contexts/ServicesContext';
-import { UNCLAIMED_REWARD_QUERY_KEY } from '../services/ads/rewardDelivery';
+import { queryKeys } from '../services/api/queryKeys';
 import { playSuccessHaptic } from '../utils/haptics';
 
 /** Loads an ad if `isEnabled`. The caller renders an `AdPlayer` while `playback` is set. */
@@ -12,14 +12,14 @@ export function useAdReward({ isEnabled }) {
   const delivery = useRewardDelivery();
   const [playback, setPlayback] = useState(null);
   const adQuery = useQuery({
-    queryKey: ['rewarded-ad'],
+    queryKey: queryKeys.rewardedAd,
     queryFn: () => rewardedAds.load(),
     enabled: isEnabled,
     staleTime: Infinity,
     gcTime: 0,
   });
   const unclaimedQuery = useQuery({
-    queryKey: UNCLAIMED_REWARD_QUERY_KEY,
+    queryKey: queryKeys.unclaimedReward,
     queryFn: delivery.hasUnclaimedReward,
     networkMode: 'always',
   });

@@ -2,13 +2,11 @@ import { queryKeys } from '../api/queryKeys';
 
 const STORAGE_KEY = 'dewcode.v1.unclaimed-reward';
 
-export const UNCLAIMED_REWARD_QUERY_KEY = ['unclaimed-reward'];
-
 /** Stores an earned reward's Idempotency-Key until the server has answered the claim. */
 export function createRewardDelivery({ storage, createUuid, api, queryClient }) {
   async function removeReward() {
     await storage.removeItem(STORAGE_KEY);
-    queryClient.setQueryData(UNCLAIMED_REWARD_QUERY_KEY, false);
+    queryClient.setQueryData(queryKeys.unclaimedReward, false);
     // The reply to a repeated key has the quota as it was at the first request.
     queryClient.invalidateQueries({ queryKey: queryKeys.account });
   }
@@ -18,7 +16,7 @@ export function createRewardDelivery({ storage, createUuid, api, queryClient }) 
 
     async saveReward() {
       await storage.setItem(STORAGE_KEY, createUuid());
-      queryClient.setQueryData(UNCLAIMED_REWARD_QUERY_KEY, true);
+      queryClient.setQueryData(queryKeys.unclaimedReward, true);
     },
 
     async claimSavedReward() {

@@ -16,10 +16,18 @@ export const queryKeys = {
   ingredientCard: (ingredientId) => ['ingredients', 'card', ingredientId],
   ingredientSearch: (searchText) => ['ingredients', 'search', searchText],
   ingredientFamilies: ['ingredients', 'families'],
+
+  appleSignInAvailability: ['apple-sign-in-availability'],
+  storePlans: ['store-plans'],
+  rewardedAd: ['rewarded-ad'],
+  unclaimedReward: ['unclaimed-reward'],
+  purchaseSync: ['purchase-sync'],
+  rewardSync: ['reward-sync'],
 };
 
 export const mutationKeys = {
   analysisDeletion: ['analysis-deletion'],
+  analysisUpdate: (analysisId) => ['analysis-update', analysisId],
   blacklistChange: ['blacklist-change'],
   profileChange: ['profile-change'],
 };
