@@ -4,6 +4,7 @@ import {
   restoreEntries,
   serializeEntries,
 } from './cacheEntries';
+import { createTaskQueue } from '../../utils/taskQueue';
 
 const KEY_PREFIX = 'dewcode.v1.cache.';
 
@@ -12,15 +13,14 @@ export function createOfflineCache(storage, queryClient) {
   // The user whose data `queryClient` holds. Operations queued for an earlier one are skipped.
   let currentPrefix = null;
   let storedValues = new Map();
-  let lastOperation = Promise.resolve();
+  const storageOperations = createTaskQueue();
 
   /** Runs storage operations in order. The app works online without the cache, so none rejects. */
   function enqueueOperation(operation) {
     const prefix = currentPrefix;
-    lastOperation = lastOperation
-      .then(() => operation(prefix))
+    return storageOperations
+      .enqueueTask(() => operation(prefix))
       .catch((error) => console.warn(`offline cache operation failed: ${error.message}`));
-    return lastOperation;
   }
 
   function isCurrentUser(prefix) {

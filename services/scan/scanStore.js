@@ -1,54 +1,58 @@
+import { createObservableValue } from '../../utils/observableValue';
+
 export const MAX_PHOTO_COUNT = 3;
+
+const INITIAL_STATE = { photos: [], selectedIndex: 0, submission: null };
 
 /**
  * Holds the photos on Confirm Photo, and the last submission's input for a retry. An input is
  * `{ photos }` or `{ text }`. A photo's file is deleted as soon as neither refers to it.
  */
 export function createScanStore(deleteTemporaryFile) {
-  const listeners = new Set();
-  let state = { photos: [], selectedIndex: 0, submission: null };
+  const { getValue: getState, setValue, addListener } = createObservableValue(INITIAL_STATE);
 
   function updateState(changes) {
-    const previousUris = collectPhotoUris(state);
-    state = { ...state, ...changes };
-    const currentUris = collectPhotoUris(state);
-    for (const uri of previousUris) {
-      if (!currentUris.has(uri)) {
+    const nextState = { ...getState(), ...changes };
+    const retainedUris = collectPhotoUris(nextState);
+    for (const uri of collectPhotoUris(getState())) {
+      if (!retainedUris.has(uri)) {
         deleteTemporaryFile(uri);
       }
     }
-    listeners.forEach((listener) => listener());
+    setValue(nextState);
   }
 
   /** Selects `photo`, which replaces the one at `index` or is appended. */
-  function putPhoto(photo, index = state.photos.length) {
-    const photos = [...state.photos];
+  function putPhoto(photo, index) {
+    const photos = [...getState().photos];
     photos.splice(index, 1, photo);
     updateState({ photos, selectedIndex: index });
   }
 
   return {
-    getState: () => state,
+    getState,
+    addListener,
 
-    addListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+    resetState: () => updateState(INITIAL_STATE),
+
+    addPhoto: (photo) => putPhoto(photo, getState().photos.length),
+
+    replaceSelectedPhoto: (photo) => putPhoto(photo, getState().selectedIndex),
+
+    editSelectedPhoto(edits) {
+      const { photos, selectedIndex } = getState();
+      putPhoto({ ...photos[selectedIndex], ...edits }, selectedIndex);
     },
-
-    addPhoto: (photo) => putPhoto(photo),
-
-    replaceSelectedPhoto: (photo) => putPhoto(photo, state.selectedIndex),
-
-    editSelectedPhoto: (edits) =>
-      putPhoto({ ...state.photos[state.selectedIndex], ...edits }, state.selectedIndex),
 
     selectPhoto: (selectedIndex) => updateState({ selectedIndex }),
 
-    removeSelectedPhoto: () =>
+    removeSelectedPhoto() {
+      const { photos, selectedIndex } = getState();
       updateState({
-        photos: state.photos.filter((_, index) => index !== state.selectedIndex),
-        selectedIndex: Math.max(0, state.selectedIndex - 1),
-      }),
+        photos: photos.filter((_, index) => index !== selectedIndex),
+        selectedIndex: Math.max(0, selectedIndex - 1),
+      });
+    },
 
     clearPhotos: () => updateState({ photos: [], selectedIndex: 0 }),
 
@@ -56,7 +60,8 @@ export function createScanStore(deleteTemporaryFile) {
 
     /** Submitted text stays retained, since its analysis can fail after Progress is closed. */
     releaseSubmittedPhotos(analysisId) {
-      if (state.submission?.analysisId === analysisId && state.submission.input.photos) {
+      const { submission } = getState();
+      if (submission?.analysisId === analysisId && submission.input.photos) {
         updateState({ submission: null });
       }
     },

@@ -1,5 +1,5 @@
 import { createSessionStore } from './sessionStore';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../../utils/taskQueue';
 import { createApiClient } from '../api/apiClient';
 import { SERVER_UNREACHABLE } from '../api/ApiError';
 import { createQueryClient } from '../api/queryClient';

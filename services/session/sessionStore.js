@@ -1,3 +1,5 @@
+import { createObservableValue } from '../../utils/observableValue';
+
 export const SESSION_STORAGE_KEY = 'dewcode.v1.session';
 
 /**
@@ -11,22 +13,16 @@ export const SESSION_STORAGE_KEY = 'dewcode.v1.session';
 
 /** Holds the current `Session`, or null. Subscribers see a change only once it is stored. */
 export function createSessionStore(secureStorage) {
-  const listeners = new Set();
-  let currentSession = null;
-
-  function publishSession(session) {
-    currentSession = session;
-    listeners.forEach((listener) => listener());
-  }
+  const {
+    getValue: getSession,
+    setValue: publishSession,
+    addListener,
+  } = createObservableValue(null);
 
   return {
     /** @returns {Session | null} */
-    getSession: () => currentSession,
-
-    addListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getSession,
+    addListener,
 
     async loadSession() {
       publishSession(JSON.parse(await secureStorage.getItem(SESSION_STORAGE_KEY)));

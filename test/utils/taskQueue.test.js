@@ -1,4 +1,4 @@
-import { createTaskQueue } from '../../services/session/taskQueue';
+import { createTaskQueue } from '../../utils/taskQueue';
 
 test('starts a task only after the previous one has finished', async () => {
   const queue = createTaskQueue();
