@@ -5,6 +5,7 @@ import { REQUEST_TIMEOUT_MS } from '../../config/api';
 
 /**
  * Returns a client whose calls resolve to `{ data }`, or reject with an `ApiError`.
+ * A call's `timeoutMs` option replaces REQUEST_TIMEOUT_MS.
  * `onUnauthorized(token)` is called with each token that the server refuses.
  *
  * @returns {import('openapi-fetch').Client<import('./schema').paths>}
@@ -32,10 +33,12 @@ export function createApiClient({ baseUrl, sendRequest, getToken, onUnauthorized
   return createClient({ baseUrl, fetch: sendAuthenticatedRequest });
 }
 
-/** Buffers the body, so that REQUEST_TIMEOUT_MS also covers a download that stalls. */
+/** Buffers the body, so that the timeout also covers a download that stalls. */
 async function readWholeResponse(sendRequest, request) {
+  const { timeoutMs = REQUEST_TIMEOUT_MS } = request;
   const controller = new AbortController();
-  const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const timeoutId = setTimeout(() => controller.abort(), timeoutMs);
+  request.signal.addEventListener('abort', () => controller.abort());
   try {
     const response = await sendRequest(request, { signal: controller.signal });
     return new Response((await response.text()) || null, { status: response.status });

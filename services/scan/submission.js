@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from '../../config/api';
 import { calculateExportOptions } from '../../utils/photoEdits';
 import { SERVER_UNREACHABLE } from '../api/ApiError';
 
@@ -18,7 +19,8 @@ export function createSubmitter(api, { photos: photoService, createUuid }) {
         jpegUris.push(jpegUri);
         body.append('photo', await photoService.readUploadFile(jpegUri));
       }
-      return await api.POST('/analyses', { body, headers });
+      const timeoutMs = photos.length * REQUEST_TIMEOUT_MS;
+      return await api.POST('/analyses', { body, headers, timeoutMs });
     } finally {
       jpegUris.forEach((uri) => photoService.deleteTemporaryFile(uri));
     }

@@ -64,3 +64,14 @@ test('deletes the exported JPEG when it cannot be read for the upload', async ()
 
   expect(photos.temporaryUris.size).toBe(0);
 });
+
+test('allows 15 seconds for each photo of an upload', async () => {
+  const { api, submitInput } = createTestSubmitter();
+
+  await submitInput({ photos: [PHOTO, PHOTO, PHOTO] });
+
+  expect(api.POST).toHaveBeenCalledWith(
+    '/analyses',
+    expect.objectContaining({ timeoutMs: 45_000 }),
+  );
+});
