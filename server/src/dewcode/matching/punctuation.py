@@ -42,7 +42,7 @@ BOUNDARY_PATTERNS = (
 
 LINE_ENDING = re.compile(r"\r\n?|[\v\f\x85\u2028\u2029]")
 ENTRY_LINE_BREAK = re.compile(r"(?<!-)\n(?=[^\S\n]*\S)")
-INNER_FULL_STOP = re.compile(r"\S{3}\. \S")
+INNER_FULL_STOP = re.compile(r"\S{3}(?<!denat)\.(?: \S|\n)", re.IGNORECASE)
 WITHIN_ENTRY_PUNCTUATION = re.compile(r"\b\d(?:,\d)+-|\([^()]*\)")
 # Fewer lines with no separator, next to lines with one, are a name wrapped in a narrow column.
 MIN_SINGLE_ENTRY_LINE_COUNT = 4
@@ -97,14 +97,14 @@ def _replace_padded(pattern: re.Pattern[str], replacement: str, text: str) -> st
 
 def _separate_single_entry_lines(block: str) -> str:
     """Replace line breaks by separators where `block` has one entry a line."""
-    lines = block.split("\n")
+    lines = block.splitlines(keepends=True)
     texts = []
     for has_separator, group in groupby(lines, key=_has_separator):
         group_lines = list(group)
-        text = "\n".join(group_lines)
+        text = "".join(group_lines)
         is_long = len(group_lines) >= min(MIN_SINGLE_ENTRY_LINE_COUNT, len(lines))
         texts.append(ENTRY_LINE_BREAK.sub(";", text) if is_long and not has_separator else text)
-    return "\n".join(texts)
+    return "".join(texts)
 
 
 def _has_separator(line: str) -> bool:
