@@ -7,6 +7,7 @@ import { ScoreRing } from './ScoreRing';
 import { Tag } from './Tag';
 import { Touchable } from './Touchable';
 import { WrappingRow } from './WrappingRow';
+import { useIsTextLarge } from '../hooks/windowLayout';
 import { t } from '../i18n';
 import { isRunning } from '../utils/analysisStatus';
 import { listWarnings } from '../utils/analysisWarnings';
@@ -21,6 +22,7 @@ const STAGE_COUNT = 4;
 
 /** Opens Result, or Progress while the analysis is running. `trailing` replaces the chevron. */
 export function AnalysisRow({ analysis, trailing, ...touchableProps }) {
+  const isTextLarge = useIsTextLarge();
   const name = getProductName(analysis);
   const { href, leading, caption, tags, spokenDetails } = isRunning(analysis)
     ? describeRunningAnalysis(analysis)
@@ -37,7 +39,7 @@ export function AnalysisRow({ analysis, trailing, ...touchableProps }) {
       {leading}
       <WrappingRow style={styles.summary}>
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" numberOfLines={isTextLarge ? 4 : 2}>
             {name}
           </AppText>
           <AppText variant="caption">{caption}</AppText>
@@ -50,7 +52,7 @@ export function AnalysisRow({ analysis, trailing, ...touchableProps }) {
           </WrappingRow>
         )}
       </WrappingRow>
-      <View style={styles.icons}>
+      <View style={[styles.icons, isTextLarge && styles.stackedIcons]}>
         {analysis.favorite && <Icon name="heart" size={18} color={colors.primaryAccent} />}
         {trailing ?? <Icon name="chevron-forward" size={16} color={colors.borderStrong} />}
       </View>
@@ -107,4 +109,5 @@ const styles = StyleSheet.create({
   text: { maxWidth: '100%' },
   tags: { maxWidth: '100%', gap: spacing.xs },
   icons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: spacing.sm },
+  stackedIcons: { flexDirection: 'column' },
 });

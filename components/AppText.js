@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 
-import { LIMITED_FONT_SCALE, textStyles } from '../utils/typography';
+import { LIMITED_FONT_SCALE, MAX_FONT_SCALE, textStyles } from '../utils/typography';
 
 const LARGE_VARIANTS = ['score', 'display', 'title'];
 
@@ -8,7 +8,7 @@ const LARGE_VARIANTS = ['score', 'display', 'title'];
 export function AppText({ variant = 'body', color, align, style, ...textProps }) {
   return (
     <Text
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? LIMITED_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
       style={[textStyles[variant], color && { color }, align && { textAlign: align }, style]}
       {...textProps}
     />

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from '../hooks/windowLayout';
 import { colors, radii, shadows, sizes, spacing } from '../utils/theme';
 
 const VARIANTS = {
@@ -18,6 +19,7 @@ const DISABLED_VARIANT = { color: colors.textDisabled, backgroundColor: colors.s
 
 /** A screen has one `primary` button. While `isBusy`, it shows a spinner and ignores presses. */
 export function Button({ label, icon, variant = 'primary', disabled, isBusy, onPress, style }) {
+  const isTextLarge = useIsTextLarge();
   const { color, ...surface } = disabled ? DISABLED_VARIANT : VARIANTS[variant];
   return (
     <Touchable
@@ -28,7 +30,7 @@ export function Button({ label, icon, variant = 'primary', disabled, isBusy, onP
       style={[styles.button, surface, style]}
     >
       {isBusy && <ActivityIndicator color={color} />}
-      {!isBusy && icon && <Icon name={icon} color={color} />}
+      {icon && !isBusy && !isTextLarge && <Icon name={icon} color={color} />}
       <AppText variant="headline" color={color} align="center" style={styles.label}>
         {label}
       </AppText>

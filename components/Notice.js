@@ -3,16 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsTextLarge } from '../hooks/windowLayout';
 import { getErrorMessage } from '../utils/errorMessages';
 import { radii, spacing, tones } from '../utils/theme';
 
 /** A tinted inline message, with an optional bold `title` as its first words. */
 export function Notice({ tone = 'warning', icon = 'alert-circle-outline', title, message }) {
+  const isTextLarge = useIsTextLarge();
   const { color, backgroundColor } = tones[tone];
   useAnnouncement(title ? `${title} ${message}` : message);
   return (
     <View role="alert" accessible style={[styles.notice, { backgroundColor }]}>
-      <Icon name={icon} color={color} />
+      {!isTextLarge && <Icon name={icon} color={color} />}
       <AppText color={color} style={styles.message}>
         {Boolean(title) && (
           <AppText variant="bodyStrong" color={color}>

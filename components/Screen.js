@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RetryBanner } from './RetryBanner';
@@ -42,10 +42,15 @@ export function Screen({ header, footer, hasTabBar = false, queries = [], style,
         <ScreenInsetsContext value={contentInsets}>{children}</ScreenInsetsContext>
       </View>
       {hasFooter && (
-        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.footer}
+          contentContainerStyle={[styles.footerContent, { paddingBottom: bottomInset }]}
+        >
           {hasRetryBanner && <RetryBanner failedQueries={failedQueries} />}
           {footer}
-        </View>
+        </ScrollView>
       )}
     </KeyboardAvoidingView>
   );
@@ -55,5 +60,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flex: 1 },
   contentUnderHeader: { marginTop: -HEADER_OVERLAP },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: sizes.pageMargin },
+  // An error in large text could otherwise push the buttons off the screen.
+  footer: { flexGrow: 0, maxHeight: '60%' },
+  footerContent: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: sizes.pageMargin },
 });

@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { t } from '../i18n';
 import { colors, outlinedSurface, radii, shadows, sizes, spacing } from '../utils/theme';
-import { textStyles } from '../utils/typography';
+import { LIMITED_FONT_SCALE, textStyles } from '../utils/typography';
 
 export function SearchField({
   label,
@@ -32,6 +32,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         selectionColor={colors.primaryAccent}
         style={[textStyles.input, styles.input]}
         {...inputProps}

@@ -7,7 +7,11 @@ import { spacing } from '../utils/theme';
 export function SectionHeading({ title, action }) {
   return (
     <View style={[styles.row, action && styles.rowWithAction]}>
-      <AppText variant="overline" role="heading" style={styles.title}>
+      <AppText
+        variant="overline"
+        role="heading"
+        style={[styles.title, action && styles.titleWithAction]}
+      >
         {title}
       </AppText>
       {action}
@@ -25,4 +29,5 @@ const styles = StyleSheet.create({
   // The button's touch target already supplies the vertical space.
   rowWithAction: { marginTop: 0, marginBottom: -spacing.md },
   title: { flex: 1 },
+  titleWithAction: { paddingVertical: spacing.sm },
 });

@@ -4,14 +4,16 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsTextLarge } from '../hooks/windowLayout';
 import { colors, radii, shadows, sizes, spacing } from '../utils/theme';
 
 /** The dark message bar of the toast and the retry banner. */
 export function Snackbar({ icon, message, actionLabel, onAction, isBusy }) {
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(message);
   return (
     <View style={styles.bar}>
-      <Icon name={icon} color={colors.textInverse} />
+      {!isTextLarge && <Icon name={icon} color={colors.textInverse} />}
       <AppText color={colors.textInverse} style={styles.message}>
         {message}
       </AppText>

@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
   },
   dot: { width: 6, height: 6, borderRadius: radii.pill },
   label: { flexShrink: 1 },

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from './AppText';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, outlinedSurface, radii, sizes, spacing } from '../utils/theme';
-import { textStyles } from '../utils/typography';
+import { MAX_FONT_SCALE, textStyles } from '../utils/typography';
 
 /** A labelled input. `errorMessage` replaces `hint` below it. */
 export function TextField({ label, hint, errorMessage, style, inputStyle, ...inputProps }) {
@@ -18,6 +18,7 @@ export function TextField({ label, hint, errorMessage, style, inputStyle, ...inp
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         selectionColor={colors.primaryAccent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

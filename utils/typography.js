@@ -10,6 +10,9 @@ export const fontAssets = {
   [SERIF_SEMIBOLD]: require('../assets/fonts/CormorantGaramond-SemiBold.ttf'),
 };
 
+/** Layouts hold up to this scale, which is Android's largest. iOS would go beyond 3. */
+export const MAX_FONT_SCALE = 2;
+
 /** The limit for text inside a shape of fixed size, and for headings that are already large. */
 export const LIMITED_FONT_SCALE = 1.3;
 

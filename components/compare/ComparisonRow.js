@@ -18,7 +18,7 @@ export function ComparisonRow({ analyses, row: { entry, presences }, ...rowProps
       title={entry.ingredient.inciName}
       titleLineLimit={NAME_LINE_LIMIT}
       aria-valuetext={joinSentences(spokenPresences)}
-      trailing={
+      badge={
         <View style={styles.marks}>
           {presences.map((presence, index) => (
             <PresenceMark key={index} productIndex={index} presence={presence} />

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { colors, radii } from '../../utils/theme';
-import { LIMITED_FONT_SCALE } from '../../utils/typography';
 import { AppText } from '../AppText';
 
 // Neither is a rating color, so that a mark only identifies its product.
@@ -13,7 +12,7 @@ export function PresenceMark({ productIndex, presence = 'listed', size = 28 }) {
   const { symbol, color, ...surface } = getMarkAppearance(productIndex, presence);
   return (
     <View aria-hidden style={[styles.mark, { width: size, height: size }, surface]}>
-      <AppText variant="tag" color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+      <AppText variant="tag" color={color} allowFontScaling={false}>
         {symbol}
       </AppText>
     </View>

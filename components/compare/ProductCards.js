@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PresenceMark } from './PresenceMark';
+import { useIsTextLarge } from '../../hooks/windowLayout';
 import { t } from '../../i18n';
 import { listWarnings } from '../../utils/analysisWarnings';
 import { formatScanDate } from '../../utils/dates';
@@ -10,7 +11,6 @@ import { describeResult } from '../../utils/resultDescriptions';
 import { getScoreAppearance } from '../../utils/scoreBands';
 import { joinSentences } from '../../utils/textFormat';
 import { outlinedSurface, radii, shadows, spacing } from '../../utils/theme';
-import { LIMITED_FONT_SCALE } from '../../utils/typography';
 import { AppText } from '../AppText';
 import { ScoreRing } from '../ScoreRing';
 import { Tag } from '../Tag';
@@ -19,7 +19,7 @@ import { WrappingRow } from '../WrappingRow';
 
 export function ProductCards({ analyses }) {
   // Half the screen is too narrow for a word in large text.
-  const isSideBySide = useWindowDimensions().fontScale <= LIMITED_FONT_SCALE;
+  const isSideBySide = !useIsTextLarge();
   return (
     <View style={[styles.cards, isSideBySide && styles.row]}>
       {analyses.map((analysis, index) => (

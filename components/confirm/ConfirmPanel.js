@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useIsWindowShort } from '../../hooks/windowLayout';
 import { t } from '../../i18n';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { colors, radii, spacing } from '../../utils/theme';
@@ -11,8 +12,6 @@ import { OfflineBanner } from '../OfflineBanner';
 import { WrappingRow } from '../WrappingRow';
 
 const SOURCE_ICONS = { camera: 'camera-outline', album: 'images-outline' };
-// In a shorter window, or with larger text, the photo needs the instruction's space.
-const MIN_HEIGHT_FOR_INSTRUCTION = 640;
 
 export function ConfirmPanel({
   photoCount,
@@ -25,6 +24,8 @@ export function ConfirmPanel({
 }) {
   const isOffline = useIsOffline();
   const { isBusy, error } = submission;
+  // In a short window, the photo needs the instruction's space.
+  const hasInstruction = !useIsWindowShort() && !isOffline && !error;
   const keptMessage = t('scan.confirm.kept', { count: photoCount });
   return (
     <View style={styles.panel}>
@@ -32,7 +33,7 @@ export function ConfirmPanel({
       {!isOffline && error && (
         <Notice tone="danger" message={`${getErrorMessage(error)} ${keptMessage}`} />
       )}
-      {!isOffline && !error && <CropInstruction photoCount={photoCount} />}
+      {hasInstruction && <CropInstruction photoCount={photoCount} />}
       <WrappingRow>
         <Button
           variant="secondary"
@@ -64,10 +65,6 @@ export function ConfirmPanel({
 }
 
 function CropInstruction({ photoCount }) {
-  const { height, fontScale } = useWindowDimensions();
-  if (height / fontScale < MIN_HEIGHT_FOR_INSTRUCTION) {
-    return null;
-  }
   return (
     <View style={styles.instruction}>
       <AppText variant="bodyStrong" align="center">

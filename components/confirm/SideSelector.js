@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RotatedPhoto } from './RotatedPhoto';
 import { useScanState, useScanStore } from '../../contexts/ScanContext';
+import { useIsTextLarge } from '../../hooks/windowLayout';
 import { t } from '../../i18n';
 import { MAX_PHOTO_COUNT } from '../../services/scan/scanStore';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
@@ -54,6 +55,7 @@ export function SideSelector({ disabled, onAddSide }) {
 }
 
 function AddSidePrompt({ disabled, onPress }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       aria-label={t('scan.confirm.addSide')}
@@ -67,9 +69,11 @@ function AddSidePrompt({ disabled, onPress }) {
         <AppText variant="bodyStrong" color={colors.textInverse}>
           {t('scan.confirm.addSide')}
         </AppText>
-        <AppText variant="caption" color={colors.border}>
-          {t('scan.confirm.addSideHint')}
-        </AppText>
+        {!isTextLarge && (
+          <AppText variant="caption" color={colors.border}>
+            {t('scan.confirm.addSideHint')}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );

@@ -22,7 +22,7 @@ export function ComedogenicRating({ ingredient }) {
         tone={tone}
         title={t('ingredient.comedogenic.title')}
         titleColor={isComedogenic(ingredient) && colors.danger}
-        trailing={<Tag label={label} tone={tone} />}
+        badge={<Tag label={label} tone={tone} />}
       />
       {isRated && (
         <View style={styles.details}>

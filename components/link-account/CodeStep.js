@@ -9,6 +9,7 @@ import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { t } from '../../i18n';
 import { EMAIL_CODE_LENGTH, extractEmailCode } from '../../utils/emailCode';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { LIMITED_FONT_SCALE } from '../../utils/typography';
 import { Button } from '../Button';
 import { ErrorNotice, Notice } from '../Notice';
 import { TextButton } from '../TextButton';
@@ -82,6 +83,7 @@ export function CodeStep({ email, resendAt, onCodeSent, onChangeEmail, onLinked 
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         inputStyle={styles.codeInput}
       />
       {resendCode.isSuccess && (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/windowLayout';
 import { t } from '../../i18n';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { calculateAnnualSavingPercent } from '../../utils/subscriptionTerms';
@@ -59,6 +60,7 @@ function PlansFallback({ plansQuery }) {
 }
 
 function PlanOption({ plan, savingPercent, isSelected, disabled, onSelect }) {
+  const isTextLarge = useIsTextLarge();
   function selectPlan() {
     playSelectionHaptic();
     onSelect(plan.id);
@@ -88,16 +90,23 @@ function PlanOption({ plan, savingPercent, isSelected, disabled, onSelect }) {
         {savingPercent > 0 && (
           <Tag tone="success" label={t('premium.paywall.savingTag', { percent: savingPercent })} />
         )}
+        {isTextLarge && <PlanPrice plan={plan} align="left" style={styles.stackedPrice} />}
       </WrappingRow>
-      <View style={styles.price}>
-        <AppText variant="headline" align="right">
-          {plan.displayPrice}
-        </AppText>
-        <AppText variant="caption" align="right">
-          {t(`premium.plans.${plan.id}.period`)}
-        </AppText>
-      </View>
+      {!isTextLarge && <PlanPrice plan={plan} align="right" style={styles.price} />}
     </Touchable>
+  );
+}
+
+function PlanPrice({ plan, align, style }) {
+  return (
+    <View style={style}>
+      <AppText variant="headline" align={align}>
+        {plan.displayPrice}
+      </AppText>
+      <AppText variant="caption" align={align}>
+        {t(`premium.plans.${plan.id}.period`)}
+      </AppText>
+    </View>
   );
 }
 
@@ -118,4 +127,5 @@ const styles = StyleSheet.create({
   selectedOption: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   name: { flex: 1, rowGap: spacing.xxs },
   price: { maxWidth: '45%' },
+  stackedPrice: { width: '100%' },
 });

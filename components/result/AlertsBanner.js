@@ -41,7 +41,7 @@ function PossibleMatchRow({ entry: { rawText, possibleMatch }, onPress }) {
         name: truncateName(possibleMatch.ingredient.inciName),
       })}
       subtitle={possibleMatch.alerts.map((alert) => t(`common.alerts.${alert}`)).join(', ')}
-      trailing={isEditable && <ActionLabel label={t('result.alerts.check')} />}
+      badge={isEditable && <ActionLabel label={t('result.alerts.check')} />}
       hasChevron={false}
       onPress={isEditable ? onPress : undefined}
     >

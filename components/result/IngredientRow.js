@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ActionLabel } from './ActionLabel';
 import { IngredientTags } from './IngredientTags';
+import { useIsWindowNarrow } from '../../hooks/windowLayout';
 import { t } from '../../i18n';
 import { RISK_TONES } from '../../utils/ingredientRatings';
 import { openIngredientCard } from '../../utils/navigation';
@@ -12,9 +13,6 @@ import { colors } from '../../utils/theme';
 import { ListRow } from '../ListRow';
 import { RowGroupItem } from '../RowGroupItem';
 import { Tag } from '../Tag';
-
-// Below this window width, divided by the font scale, a tag beside a name splits its words.
-const MIN_WIDTH_FOR_TRAILING_TAG = 350;
 
 /** One entry of the list. Consecutive rows form a card, which the list's footer closes. */
 export const IngredientRow = memo(function IngredientRow({
@@ -39,8 +37,8 @@ export const IngredientRow = memo(function IngredientRow({
 });
 
 function RatedRow({ entry }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_TAG;
+  // In a narrow window, a tag beside a name would split its words.
+  const isNarrow = useIsWindowNarrow();
   const { id, inciName, riskLevel } = entry.ingredient;
   const riskTag = (
     <View aria-label={t(`ingredient.riskLevels.${riskLevel}`)}>
@@ -53,7 +51,7 @@ function RatedRow({ entry }) {
       titleColor={entry.highlightRed && colors.danger}
       titleLineLimit={NAME_LINE_LIMIT}
       subtitle={describeIngredient(entry.ingredient)}
-      trailing={!isNarrow && riskTag}
+      badge={!isNarrow && riskTag}
       onPress={() => openIngredientCard(id)}
     >
       <IngredientTags entry={entry} leadingTag={isNarrow && riskTag} />
@@ -69,7 +67,7 @@ function CorrectableRow({ entry: { matched, ingredient, rawText: text }, onPress
       titleColor={!matched && colors.textSecondary}
       titleLineLimit={NAME_LINE_LIMIT}
       subtitle={matched ? t('result.readAs', { text }) : t('result.list.unrecognized')}
-      trailing={onPress && <ActionLabel label={t(matched ? 'result.list.change' : 'result.fix')} />}
+      badge={onPress && <ActionLabel label={t(matched ? 'result.list.change' : 'result.fix')} />}
       hasChevron={false}
       accessible
       onPress={onPress}

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
@@ -8,10 +8,13 @@ import { Chip } from '../Chip';
 import { TextField } from '../TextField';
 import { WrappingRow } from '../WrappingRow';
 
+const MAX_FIELD_HEIGHT = 380;
+
 /** The field for a typed ingredient list, with Paste and Clear. `setText` is a state setter. */
 export function ListEditor({ text, setText, errorMessage, disabled }) {
   const { readClipboardText } = useServices();
   const showToast = useShowToast();
+  const { fontScale } = useWindowDimensions();
 
   function appendText(addedText) {
     setText((currentText) => [currentText.trimEnd(), addedText].filter(Boolean).join('\n'));
@@ -49,7 +52,7 @@ export function ListEditor({ text, setText, errorMessage, disabled }) {
         autoCorrect={false}
         spellCheck={false}
         autoCapitalize="words"
-        style={styles.field}
+        style={[styles.field, { maxHeight: MAX_FIELD_HEIGHT * fontScale }]}
         inputStyle={styles.input}
       />
       <WrappingRow>
@@ -69,6 +72,6 @@ export function ListEditor({ text, setText, errorMessage, disabled }) {
 
 const styles = StyleSheet.create({
   // The field takes the space that the keyboard leaves, and a longer list scrolls inside it.
-  field: { flexGrow: 1, maxHeight: 380 },
+  field: { flexGrow: 1 },
   input: { flexGrow: 1, height: 96, lineHeight: 23, textAlignVertical: 'top' },
 });

@@ -67,7 +67,7 @@ function LinkedRow(rowProps) {
   return (
     <ListRow
       accessible
-      trailing={<Tag label={t('account.settings.linked')} tone="success" hasDot />}
+      badge={<Tag label={t('account.settings.linked')} tone="success" hasDot />}
       {...rowProps}
     />
   );

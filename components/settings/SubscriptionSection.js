@@ -49,7 +49,7 @@ function PremiumRow({ entitlement }) {
       icon="sparkles-outline"
       title={t(`premium.subscription.${entitlement.planId}`)}
       subtitle={formatRenewalStatus(entitlement)}
-      trailing={<Tag hasDot tone="success" label={t('premium.subscription.active')} />}
+      badge={<Tag hasDot tone="success" label={t('premium.subscription.active')} />}
     />
   );
 }
