@@ -3,18 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { BottleIllustration } from './BottleIllustration';
 import { Icon } from './Icon';
+import { useIsWindowShort } from '../hooks/windowLayout';
 import { colors, radii, spacing } from '../utils/theme';
+
+const REGULAR_SIZES = { circle: 120, icon: 48, bottle: 160 };
+// In a short window these keep the actions above the tab bar.
+const COMPACT_SIZES = { circle: 64, icon: 30, bottle: 112 };
 
 /** A centered message under `icon`, or else under the bottle. `children` are its actions. */
 export function EmptyState({ icon, title, message, children }) {
+  const sizes = useIsWindowShort() ? COMPACT_SIZES : REGULAR_SIZES;
   return (
     <View style={styles.container}>
       {icon ? (
-        <View style={styles.iconCircle}>
-          <Icon name={icon} size={48} color={colors.primaryText} />
+        <View style={[styles.iconCircle, { width: sizes.circle, height: sizes.circle }]}>
+          <Icon name={icon} size={sizes.icon} color={colors.primaryText} />
         </View>
       ) : (
-        <BottleIllustration size={160} />
+        <BottleIllustration size={sizes.bottle} />
       )}
       <AppText variant="title" role="heading" align="center" style={styles.title}>
         {title}
@@ -35,8 +41,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   iconCircle: {
-    width: 120,
-    height: 120,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

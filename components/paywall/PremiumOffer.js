@@ -1,51 +1,49 @@
-import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 
 import { BenefitList } from './BenefitList';
-import { CheckoutActions } from './CheckoutActions';
+import { CheckoutButton } from './CheckoutButton';
+import { CheckoutNotice } from './CheckoutNotice';
+import { PaywallFrame } from './PaywallFrame';
 import { PlanPicker } from './PlanPicker';
+import { PlanTerms } from './PlanTerms';
 import { usePlans } from '../../hooks/billing';
+import { useIsWindowShort } from '../../hooks/windowLayout';
 import { t } from '../../i18n';
-import { PageHeading } from '../PageHeading';
-import { ScrollContent } from '../ScrollContent';
 
+/** A short window shows the plans and their terms first, so the price is in view with Subscribe. */
 export function PremiumOffer({ checkout }) {
+  const isWindowShort = useIsWindowShort();
   const plansQuery = usePlans();
   const [selectedPlanId, setSelectedPlanId] = useState(null);
   const plans = plansQuery.data ?? [];
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
-  const scrollViewRef = useRef(null);
-
-  // Restore is in the header, so on a small screen its notice could appear out of view.
-  function scrollToNotice() {
-    if (checkout.outcome || checkout.error) {
-      scrollViewRef.current.scrollToEnd({ animated: false });
-    }
-  }
+  const isBusy = checkout.pendingAction !== null;
 
   return (
-    <ScrollContent
-      ref={scrollViewRef}
-      onContentSizeChange={scrollToNotice}
-      contentStyle={styles.content}
+    <PaywallFrame
+      title={t('premium.paywall.title')}
+      checkout={checkout}
+      footer={
+        <>
+          <CheckoutNotice checkout={checkout} />
+          <CheckoutButton checkout={checkout} plansQuery={plansQuery} selectedPlan={selectedPlan} />
+          {!isWindowShort && <PlanTerms plan={selectedPlan} disabled={isBusy} />}
+        </>
+      }
     >
-      <PageHeading
-        align="center"
-        overline={t('premium.paywall.overline')}
-        title={t('premium.paywall.title')}
-      />
-      <BenefitList />
+      {!isWindowShort && <BenefitList />}
       <PlanPicker
         plansQuery={plansQuery}
         selectedPlan={selectedPlan}
-        disabled={checkout.pendingAction !== null}
+        disabled={isBusy}
         onSelect={setSelectedPlanId}
       />
-      <CheckoutActions checkout={checkout} plansQuery={plansQuery} selectedPlan={selectedPlan} />
-    </ScrollContent>
+      {isWindowShort && (
+        <>
+          <PlanTerms plan={selectedPlan} disabled={isBusy} />
+          <BenefitList />
+        </>
+      )}
+    </PaywallFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: 0 },
-});
