@@ -35,6 +35,8 @@ export function Screen({ header, footer, hasTabBar = false, queries = [], style,
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar and the tab bar, so the footer needs no inset above it.
+      keyboardVerticalOffset={hasFooter ? sizes.floatingInset - bottomInset : 0}
       style={[styles.screen, { paddingTop: topInset }, style]}
     >
       {header}

@@ -6,6 +6,7 @@ import {
   useLinkApple,
   useSendEmailCode,
 } from '../../hooks/accountLinking';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { t } from '../../i18n';
 import { getErrorMessage } from '../../utils/errorMessages';
@@ -23,6 +24,8 @@ export function MethodStep({ email, onEmailChange, onCodeSent, onLinked }) {
   const sendCode = useSendEmailCode(onCodeSent);
   const linkApple = useLinkApple(onLinked);
   const canLinkApple = useIsAppleSignInAvailable() && !account?.isAppleLinked;
+  // On a small phone, Apple's button would push the email field under the keyboard.
+  const hasAppleButton = !useIsKeyboardVisible() && canLinkApple;
   const canLinkEmail = !account?.email;
   const canSendCode = email.trim() !== '' && !isOffline && !linkApple.isPending;
   const isEmailInvalid = sendCode.error?.code === 'invalid_email';
@@ -60,14 +63,14 @@ export function MethodStep({ email, onEmailChange, onCodeSent, onLinked }) {
         )
       }
     >
-      {canLinkApple && (
+      {hasAppleButton && (
         <AppleLinkButton
           disabled={isOffline || linkApple.isPending || sendCode.isPending}
           onPress={() => linkApple.mutate()}
         />
       )}
       <ErrorNotice error={linkApple.error} />
-      {canLinkApple && canLinkEmail && (
+      {hasAppleButton && canLinkEmail && (
         <AppText variant="caption" align="center">
           {t('account.link.emailAlternative')}
         </AppText>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
 
 import { createFakeAppleSignIn } from '../support/fakeAppleSignIn';
 import { flushUpdates, pressControl, renderApp } from '../support/renderApp';
@@ -8,6 +9,8 @@ jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
   AppleAuthenticationButton: require('react-native').View,
 }));
+
+afterEach(() => jest.restoreAllMocks());
 
 function renderLinkAccount({ initialUrl = '/link-account', serverState, ...overrides } = {}) {
   const appleSignIn = {
@@ -63,4 +66,12 @@ test('explains an Apple outage', async () => {
   await pressAppleButton();
 
   expect(screen.getByRole('alert')).toHaveTextContent(/We can't reach Apple right now/);
+});
+
+test("hides Apple's button while the keyboard is open", async () => {
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+
+  await renderLinkAccount();
+
+  expect(screen.queryByTestId('apple-link-button')).toBeNull();
 });
