@@ -18,12 +18,14 @@ export const LIMITED_FONT_SCALE = 1.3;
 
 // A `fontWeight` would make Android fall back to the system font.
 const serif = { fontFamily: SERIF_MEDIUM, fontVariant: ['lining-nums'], color: colors.textPrimary };
+// Android clips text to its view, and these headings' descenders extend below their line height.
+const descenderPadding = { paddingBottom: 3, marginBottom: -3 };
 const semibold = { fontWeight: '600', color: colors.textPrimary };
 
 export const textStyles = StyleSheet.create({
   score: { ...serif, fontFamily: SERIF_SEMIBOLD, fontSize: 72, lineHeight: 78 },
-  display: { ...serif, fontSize: 36, lineHeight: 39, letterSpacing: -0.3 },
-  title: { ...serif, fontSize: 27, lineHeight: 31, letterSpacing: -0.2 },
+  display: { ...serif, ...descenderPadding, fontSize: 36, lineHeight: 39, letterSpacing: -0.3 },
+  title: { ...serif, ...descenderPadding, fontSize: 27, lineHeight: 31, letterSpacing: -0.2 },
   headline: { ...semibold, fontSize: 17, lineHeight: 22 },
   bodyStrong: { ...semibold, fontSize: 15, lineHeight: 21 },
   body: { fontSize: 15, lineHeight: 21, color: colors.textBody },
