@@ -30,7 +30,9 @@ export function createApiClient({ baseUrl, sendRequest, getToken, onUnauthorized
     throw new ApiError(code, detail);
   }
 
-  return createClient({ baseUrl, fetch: sendAuthenticatedRequest });
+  // The system's HTTP cache would keep replies on disk after the account is deleted.
+  const headers = { 'Cache-Control': 'no-store' };
+  return createClient({ baseUrl, headers, fetch: sendAuthenticatedRequest });
 }
 
 /** Buffers the body, so that the timeout also covers a download that stalls. */
