@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -11,7 +12,9 @@ import { radii, spacing, tones } from '../utils/theme';
 export function Notice({ tone = 'warning', icon = 'alert-circle-outline', title, message }) {
   const isTextLarge = useIsTextLarge();
   const { color, backgroundColor } = tones[tone];
-  useAnnouncement(title ? `${title} ${message}` : message);
+  const spokenMessage = title ? `${title} ${message}` : message;
+  // Covered screens stay mounted, and their offline banners would interrupt the visible one.
+  useAnnouncement(useIsFocused() && spokenMessage);
   return (
     <View role="alert" accessible style={[styles.notice, { backgroundColor }]}>
       {!isTextLarge && <Icon name={icon} color={color} />}

@@ -1,9 +1,10 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { OverlayModal } from './OverlayModal';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { t } from '../i18n';
 import { colors, radii, shadows, sizes, spacing } from '../utils/theme';
@@ -14,15 +15,9 @@ import { colors, radii, shadows, sizes, spacing } from '../utils/theme';
  */
 export function Sheet(panelProps) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={panelProps.onClose}
-    >
+    <OverlayModal onRequestClose={panelProps.onClose}>
       <SheetPanel {...panelProps} />
-    </Modal>
+    </OverlayModal>
   );
 }
 
@@ -34,7 +29,13 @@ export function SheetPanel({ overline, title, onClose, children }) {
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable
+        accessible={false}
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
       <Animated.View
         entering={FadeInDown}
         onAccessibilityEscape={onClose}

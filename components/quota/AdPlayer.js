@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { VideoView } from 'expo-video';
 import { useState } from 'react';
-import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AdReportPanel } from './AdReportPanel';
@@ -12,6 +12,7 @@ import { colors, radii, sizes, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { OverlayModal } from '../OverlayModal';
 import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
 
@@ -32,13 +33,7 @@ export function AdPlayer({ ad, onProgress, onEnd }) {
   const closeReport = () => setIsReporting(false);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={isReporting ? closeReport : closeAd}
-    >
+    <OverlayModal onRequestClose={isReporting ? closeReport : closeAd}>
       <StatusBar style="light" />
       <View
         aria-hidden={isReporting}
@@ -54,7 +49,7 @@ export function AdPlayer({ ad, onProgress, onEnd }) {
           <AdReportPanel ad={ad} onClose={closeReport} />
         </View>
       )}
-    </Modal>
+    </OverlayModal>
   );
 }
 
