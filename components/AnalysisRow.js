@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 import { WrappingRow } from './WrappingRow';
 import { useIsTextLarge } from '../hooks/windowLayout';
 import { t } from '../i18n';
+import { formatStepNumber } from '../utils/analysisProgress';
 import { isRunning } from '../utils/analysisStatus';
 import { listWarnings } from '../utils/analysisWarnings';
 import { formatScanDate } from '../utils/dates';
@@ -18,7 +19,6 @@ import { joinDetails, joinSentences } from '../utils/textFormat';
 import { colors, radii, spacing } from '../utils/theme';
 
 const RING_SIZE = 46;
-const STAGE_COUNT = 4;
 
 /** Opens Result, or Progress while the analysis is running. `trailing` replaces the chevron. */
 export function AnalysisRow({ analysis, trailing, ...touchableProps }) {
@@ -62,7 +62,7 @@ export function AnalysisRow({ analysis, trailing, ...touchableProps }) {
 
 function describeRunningAnalysis({ id, stage }) {
   const status = t('history.row.running');
-  const caption = t('history.row.step', { step: stage + 1, stepCount: STAGE_COUNT });
+  const caption = formatStepNumber(stage);
   return {
     href: `/analysis/${id}/progress`,
     leading: <ActivityIndicator aria-hidden color={colors.primaryText} style={styles.spinner} />,

@@ -9,7 +9,7 @@ const STROKE_RATIO = 0.085;
 const FONT_RATIO = 0.33;
 
 /** The score of a finished analysis, inside a ring of its band's color. */
-export function ScoreRing({ analysis, size = 46 }) {
+export function ScoreRing({ analysis, size }) {
   const { color } = getScoreAppearance(analysis);
   const strokeWidth = size * STROKE_RATIO;
   const center = size / 2;

@@ -5,6 +5,7 @@ import { POLL_INTERVAL_MS, useAnalysis } from './analyses';
 import { useRetainedInput } from './submissions';
 import { useNavigateBack } from './useNavigateBack';
 import { useScanStore } from '../contexts/ScanContext';
+import { isAnalysisNotFound } from '../services/api/ApiError';
 import { isInputFailure } from '../utils/analysisProgress';
 import { isRunning } from '../utils/analysisStatus';
 import { playSelectionHaptic, playSuccessHaptic } from '../utils/haptics';
@@ -17,7 +18,7 @@ const RESULT_DELAY_MS = 700;
 /** Follows an analysis on Progress, and leaves that screen once it has nothing more to show. */
 export function useAnalysisProgress(analysisId) {
   const analysisQuery = useAnalysis(analysisId);
-  const analysis = analysisQuery.error?.code === 'not_found' ? undefined : analysisQuery.data;
+  const analysis = isAnalysisNotFound(analysisQuery.error) ? undefined : analysisQuery.data;
   const retainedInput = useRetainedInput(analysisId);
 
   usePhotoRelease(analysisId, Boolean(analysis && isInputFailure(analysis)));

@@ -1,11 +1,9 @@
 import { useMutationState } from '@tanstack/react-query';
 
 import { useAnalysis } from './analyses';
+import { isAnalysisNotFound } from '../services/api/ApiError';
 import { mutationKeys } from '../services/api/queryKeys';
 import { isAborted, isRunning } from '../utils/analysisStatus';
-
-// The server answers invalid_request for an id that is not a UUID.
-const MISSING_ANALYSIS_ERRORS = ['not_found', 'invalid_request'];
 
 /** Loads two analyses. `pendingQuery` is the first without a result; its retry reloads both. */
 export function useComparedAnalyses(firstId, secondId) {
@@ -26,5 +24,5 @@ export function useComparedAnalyses(firstId, secondId) {
 }
 
 function isMissingAnalysis({ data, error }) {
-  return MISSING_ANALYSIS_ERRORS.includes(error?.code) || (data && isAborted(data));
+  return isAnalysisNotFound(error) || (data && isAborted(data));
 }

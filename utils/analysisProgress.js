@@ -14,12 +14,17 @@ export function isInputFailure(analysis) {
   return INPUT_FAILURE_CODES.includes(analysis.errorCode);
 }
 
+/** Returns "Step 2 of 4" for an analysis that has completed `stage` 1. */
+export function formatStepNumber(stage) {
+  return t('scan.progress.stepNumber', { step: stage + 1, stepCount: STEP_NAMES.length });
+}
+
 export function getProgressHeading({ status, stage, inputKind }) {
   if (!STEP_NAMES.includes(status)) {
     return t(`scan.progress.${status}`);
   }
   return {
-    overline: t('scan.progress.stepNumber', { step: stage + 1, stepCount: STEP_NAMES.length }),
+    overline: formatStepNumber(stage),
     title: t(`scan.progress.headings.${status}`, { subject: getSubject(inputKind) }),
   };
 }

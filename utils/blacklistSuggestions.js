@@ -9,7 +9,7 @@ const MIN_FAMILY_SEARCH_LENGTH = 3;
  *
  * @returns {import('./blacklistEntries').BlacklistTarget[]}
  */
-export function listSuggestions({ searchText, ingredients, families }) {
+export function listBlacklistSuggestions({ searchText, ingredients, families }) {
   const isNameMatch = ({ name }) =>
     searchText.length >= MIN_FAMILY_SEARCH_LENGTH && matchesSearchText(name, searchText);
   const relatedFamilies = families.filter(

@@ -1,7 +1,7 @@
 import { dateLocale, t } from '../i18n';
 
 /** Returns "1 February" or "February 1", as the user's region writes it. */
-export function formatDayAndMonth(timestamp, options) {
+function formatDayAndMonth(timestamp, options) {
   return new Date(timestamp).toLocaleDateString(dateLocale, {
     day: 'numeric',
     month: 'long',
@@ -20,6 +20,34 @@ export function formatScanDate(timestamp) {
   if (date.toDateString() === yesterday.toDateString()) {
     return t('common.yesterday');
   }
-  const year = date.getFullYear() === today.getFullYear() ? undefined : 'numeric';
-  return formatDayAndMonth(date, { month: 'short', year });
+  return formatDayAndMonth(date, { month: 'short', year: getYearFormat(date) });
+}
+
+export function formatMonth(date) {
+  return date.toLocaleDateString(dateLocale, { month: 'long', year: getYearFormat(date) });
+}
+
+/** The quota resets on the 1st in UTC, which is still the day before in the Americas. */
+export function formatResetDate(timestamp) {
+  return formatDayAndMonth(timestamp, { timeZone: 'UTC' });
+}
+
+export function formatRenewalDate(timestamp) {
+  return formatDayAndMonth(timestamp, { year: getYearFormat(new Date(timestamp)) });
+}
+
+/** Formats "2025", "2025-12" or "2025-12-05" with the precision that it has. */
+export function formatDataDate(isoDate) {
+  const [, month, day] = isoDate.split('-');
+  return new Date(isoDate).toLocaleDateString(dateLocale, {
+    year: 'numeric',
+    month: month && 'short',
+    day: day && 'numeric',
+    timeZone: 'UTC',
+  });
+}
+
+/** Returns the `year` option, which omits the current year. */
+function getYearFormat(date) {
+  return date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
 }

@@ -1,4 +1,4 @@
-import { dateLocale } from '../i18n';
+import { formatMonth } from './dates';
 import { matchesSearchText } from './searchText';
 
 export function isFilterActive({ searchText, favoritesOnly }) {
@@ -24,9 +24,4 @@ export function groupByMonth(analyses) {
     sectionsByKey.get(key).data.push(analysis);
   }
   return [...sectionsByKey.values()];
-}
-
-function formatMonth(date) {
-  const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
-  return date.toLocaleDateString(dateLocale, { month: 'long', year });
 }

@@ -1,4 +1,4 @@
-import { formatDayAndMonth } from './dates';
+import { formatRenewalDate } from './dates';
 import { t } from '../i18n';
 
 const MONTHS_PER_YEAR = 12;
@@ -23,8 +23,7 @@ export function formatPlanTerms({ id, displayPrice, trialDayCount }) {
 
 /** @param {import('../services/api/schema').EntitlementRead} entitlement An active one. */
 export function formatRenewalStatus({ isTrial, willRenew, expiresAt }) {
-  const isThisYear = new Date(expiresAt).getFullYear() === new Date().getFullYear();
-  const date = formatDayAndMonth(expiresAt, { year: isThisYear ? undefined : 'numeric' });
+  const date = formatRenewalDate(expiresAt);
   if (!willRenew) {
     return t('premium.subscription.ends', { date });
   }

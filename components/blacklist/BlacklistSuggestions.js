@@ -6,7 +6,7 @@ import {
   getTargetKey,
   getTargetName,
 } from '../../utils/blacklistEntries';
-import { listSuggestions } from '../../utils/blacklistSuggestions';
+import { listBlacklistSuggestions } from '../../utils/blacklistSuggestions';
 import { NAME_LINE_LIMIT } from '../../utils/textFormat';
 import { colors } from '../../utils/theme';
 import { RowGroup } from '../Card';
@@ -18,7 +18,11 @@ import { SectionHeading } from '../SectionHeading';
 
 export function BlacklistSuggestions({ searchText, entries, families, onAdd }) {
   const searchQuery = useIngredientSearch(searchText);
-  const targets = listSuggestions({ searchText, ingredients: searchQuery.data ?? [], families });
+  const targets = listBlacklistSuggestions({
+    searchText,
+    ingredients: searchQuery.data ?? [],
+    families,
+  });
 
   if (searchQuery.data && targets.length === 0) {
     return (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIngredientSearch } from '../../hooks/ingredientSearch';
 import { t } from '../../i18n';
-import { listSuggestions } from '../../utils/correctionSuggestions';
+import { listCorrectionSuggestions } from '../../utils/correctionSuggestions';
 import { describeIngredient } from '../../utils/resultDescriptions';
 import { NAME_LINE_LIMIT } from '../../utils/textFormat';
 import { radii, spacing } from '../../utils/theme';
@@ -27,7 +27,7 @@ export function IngredientPicker({ analysis, entry, disabled, onSelect }) {
   const query = useIngredientSearch(isSuggesting ? entry.rawText : searchText);
   const searchResults = query.data ?? [];
   const candidates = isSuggesting
-    ? listSuggestions(entry, searchResults)
+    ? listCorrectionSuggestions(entry, searchResults)
     : searchResults.slice(0, MAX_SEARCH_RESULT_COUNT);
 
   return (

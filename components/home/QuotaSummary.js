@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
-import { formatDayAndMonth } from '../../utils/dates';
+import { formatResetDate } from '../../utils/dates';
 import { colors, radii, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
@@ -33,7 +33,7 @@ export function QuotaSummary({ accountQuery }) {
 function QuotaCounts({ account }) {
   const { limit, bonus, used, remaining, resetsAt } = account.quota;
   const total = limit + bonus;
-  const date = formatDayAndMonth(resetsAt, { timeZone: 'UTC' });
+  const date = formatResetDate(resetsAt);
   return (
     <View accessible>
       {account.plan === 'premium' && (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
-import { formatDataDate } from '../../utils/dataDates';
+import { formatDataDate } from '../../utils/dates';
 import { spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { RowGroup } from '../Card';

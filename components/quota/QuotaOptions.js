@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 
 import { AdOffer } from './AdOffer';
 import { t } from '../../i18n';
-import { formatDayAndMonth } from '../../utils/dates';
+import { formatResetDate } from '../../utils/dates';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { OfflineBanner } from '../OfflineBanner';
 
 /** What a user with no analyses left can do. */
 export function QuotaOptions({ account: { plan, quota }, onClose }) {
-  const resetDate = formatDayAndMonth(quota.resetsAt, { timeZone: 'UTC' });
+  const resetDate = formatResetDate(quota.resetsAt);
   return (
     <>
       <AppText>{t('premium.quota.reset', { count: quota.limit, date: resetDate })}</AppText>

@@ -2,7 +2,7 @@ import { isHttpsUrl } from './adServerClient';
 import { VastError } from './VastError';
 import { parseVastDocument } from './vastParser';
 
-export const MAX_WRAPPER_COUNT = 5;
+const MAX_WRAPPER_COUNT = 5;
 const PREFERRED_LONG_EDGE = 1280;
 
 /** Follows `tagUrl` through its wrappers to a playable ad. Resolves to null if there is none. */

@@ -2,7 +2,7 @@ import { VAST_ERROR_CODES, VastError } from './VastError';
 
 export const AD_REQUEST_TIMEOUT_MS = 5000;
 export const MAX_DOCUMENT_BYTES = 256 * 1024;
-export const MAX_URLS_PER_EVENT = 30;
+const MAX_URLS_PER_EVENT = 30;
 
 const MACRO_PATTERN = /(?:\[|%5B)([A-Z_]+)(?:\]|%5D)/g;
 // VAST's value for "known, but withheld by policy".

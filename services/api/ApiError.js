@@ -16,3 +16,8 @@ export function ignoreNotFound(error) {
     throw error;
   }
 }
+
+/** A link whose analysis id is not a UUID gets invalid_request instead of not_found. */
+export function isAnalysisNotFound(error) {
+  return error?.code === 'not_found' || error?.code === 'invalid_request';
+}

@@ -1,10 +1,12 @@
 import { findEntry, getTargetName } from '../../utils/blacklistEntries';
-import { listSuggestions } from '../../utils/blacklistSuggestions';
+import { listBlacklistSuggestions } from '../../utils/blacklistSuggestions';
 import { FAMILIES, findIngredient } from '../fake-server/ingredients';
 
 function listSuggestedNames(searchText, ingredientIds) {
   const ingredients = ingredientIds.map(findIngredient);
-  return listSuggestions({ searchText, ingredients, families: FAMILIES }).map(getTargetName);
+  return listBlacklistSuggestions({ searchText, ingredients, families: FAMILIES }).map(
+    getTargetName,
+  );
 }
 
 test('suggests a family of the typed name first, and once', () => {

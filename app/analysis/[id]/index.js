@@ -3,14 +3,12 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { FinishedResult } from '../../../components/result/FinishedResult';
 import { ResultFallback } from '../../../components/result/ResultFallback';
 import { useAnalysis } from '../../../hooks/analyses';
-
-// A link whose id is not a UUID gets invalid_request.
-const NOT_FOUND_CODES = ['not_found', 'invalid_request'];
+import { isAnalysisNotFound } from '../../../services/api/ApiError';
 
 export default function ResultScreen() {
   const { id } = useLocalSearchParams();
   const analysisQuery = useAnalysis(id);
-  const isNotFound = NOT_FOUND_CODES.includes(analysisQuery.error?.code);
+  const isNotFound = isAnalysisNotFound(analysisQuery.error);
 
   if (isNotFound || !analysisQuery.data) {
     return <ResultFallback query={analysisQuery} isNotFound={isNotFound} />;

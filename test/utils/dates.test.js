@@ -1,4 +1,4 @@
-import { formatDataDate } from '../../utils/dataDates';
+import { formatDataDate } from '../../utils/dates';
 
 test.each([
   ['2025', /^2025$/],
