@@ -25,7 +25,7 @@ export function useBlacklistEditor() {
     (entry) => {
       sendDeletion(entry);
       showToast(t('blacklist.removed', { name: entry.label }), {
-        label: t('blacklist.undo'),
+        label: t('common.undo'),
         onPress: () => sendAddition(entry),
       });
     },

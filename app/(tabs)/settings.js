@@ -23,7 +23,7 @@ export default function SettingsScreen() {
     <Screen hasTabBar queries={account ? [accountQuery] : []}>
       <ScrollContent ref={scrollRef}>
         <PageHeading title={t('common.tabs.settings')} />
-        <OfflineBanner message={t('account.settings.offlineMessage')} />
+        <OfflineBanner message={t('common.offlineBanner.editsMessage')} />
         {account ? (
           <>
             <SubscriptionSection account={account} />

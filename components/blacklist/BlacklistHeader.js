@@ -13,7 +13,7 @@ export function BlacklistHeader({ searchText, onSearchTextChange, hasRows }) {
   return (
     <View style={styles.header}>
       <PageHeading title={t('blacklist.title')} subtitle={t('blacklist.subtitle')} />
-      <OfflineBanner message={t('blacklist.offline')} />
+      <OfflineBanner message={t('common.offlineBanner.editsMessage')} />
       <SearchField
         label={t('blacklist.searchLabel')}
         icon="add-circle-outline"

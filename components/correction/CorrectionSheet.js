@@ -24,7 +24,7 @@ export function CorrectionSheet({ correction, overline, title, onClose, children
 
   return (
     <Sheet overline={overline} title={title} onClose={closeUnlessPending}>
-      <OfflineBanner message={t('result.offline')} />
+      <OfflineBanner message={t('common.offlineBanner.editsMessage')} />
       <ErrorNotice error={correction.error} />
       {children}
       <View style={styles.status}>

@@ -38,7 +38,7 @@ export function FinishedResult({ analysisQuery }) {
         onAddIngredient={() => setIsAddingIngredient(true)}
       >
         <ProductHeading analysis={analysis} onRename={() => setActionStep('rename')} />
-        <OfflineBanner message={t('result.offline')} />
+        <OfflineBanner message={t('common.offlineBanner.editsMessage')} />
         <ResultWarnings
           analysis={analysis}
           hasRefetchFailed={analysisQuery.isError}

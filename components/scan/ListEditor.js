@@ -32,7 +32,7 @@ export function ListEditor({ text, setText, errorMessage, disabled }) {
   function clearText() {
     setText('');
     showToast(t('scan.text.cleared'), {
-      label: t('scan.text.undo'),
+      label: t('common.undo'),
       onPress: () => appendText(text),
     });
   }
