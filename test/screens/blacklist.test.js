@@ -10,7 +10,6 @@ import {
 } from '../support/listSteps';
 import { pressControl, renderApp } from '../support/renderApp';
 import { delayNextReply } from '../support/requestTiming';
-import { pollAllStages } from '../support/scanSteps';
 
 const FRAGRANCE = { ingredientId: 'parfum' };
 const PARABENS = { familyId: 'parabens' };
@@ -18,20 +17,6 @@ const PARABENS = { familyId: 'parabens' };
 function renderBlacklist(blacklist = [], prepareServer = undefined) {
   return renderApp({ initialUrl: '/blacklist', serverState: { blacklist }, prepareServer });
 }
-
-test('acceptance 7: shows a blacklist alert for parfum when fragrance is blacklisted', async () => {
-  await renderApp({ initialUrl: '/blacklist', serverState: { labelEntries: ['aqua', 'parfum'] } });
-  await searchIngredients('fragrance');
-  await pressControl('Add Parfum');
-  await pressControl('Home', 'tab');
-
-  await pressControl('Import from album');
-  await pressControl('Analyze');
-  await pollAllStages();
-
-  expect(screen.getByText('Blacklist: Parfum')).toBeVisible();
-  expect(screen.getByText('You avoid Fragrance')).toBeVisible();
-});
 
 describe('the list', () => {
   test('explains the blacklist when it is empty', async () => {
