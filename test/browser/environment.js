@@ -15,6 +15,7 @@ export const appServer = {
   command: `npx expo start dev --localhost --port ${APP_PORT}`,
   cwd: PROJECT_DIRECTORY,
   port: APP_PORT,
+  timeout: 180_000,
   reuseExistingServer: !process.env.CI,
   env: {
     EXPO_PUBLIC_API_URL: API_URL,
