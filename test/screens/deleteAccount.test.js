@@ -1,8 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createAnalysis, createEntitlement } from '../fake-server/builders';
 import { pressControl, renderApp } from '../support/renderApp';
 import { delayNextReply, triggerRefetch } from '../support/requestTiming';
+import { renderTextEntry } from '../support/scanSteps';
 
 const CONFIRM_LABEL = 'Delete everything';
 
@@ -120,4 +122,21 @@ test("starts the next account without the deleted one's profile", async () => {
   await pressControl('Continue');
 
   expect(screen.getByRole('switch', { name: 'Pregnant' })).not.toBeChecked();
+});
+
+test("starts the next account without the deleted one's typed list", async () => {
+  const { server } = await renderTextEntry('Aqua, Retinol');
+  await pressControl('Analyze');
+  const analysisId = server.state.analyses[0].id;
+  await pressControl('Close');
+  await pressControl('Settings', 'tab');
+  await pressControl('Delete account');
+  await pressControl(CONFIRM_LABEL);
+  await pressControl('I understand', 'checkbox');
+  await pressControl('Continue');
+  await pressControl('Save and continue');
+
+  await act(async () => router.navigate({ pathname: '/scan/text', params: { analysisId } }));
+
+  expect(screen.getByLabelText('Ingredient list')).toHaveDisplayValue('');
 });

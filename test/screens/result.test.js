@@ -1,10 +1,9 @@
-import { screen, within } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
-import { colors } from '../../utils/theme';
 import { createAnalysis } from '../fake-server/builders';
 import { createResultOptions, NIGHT_CREAM_SCENARIO } from '../fake-server/resultScenarios';
-import { enterText, pressControl, relaunchApp, renderApp, setOnline } from '../support/renderApp';
+import { enterText, pressControl, renderApp, setOnline } from '../support/renderApp';
 
 async function openResultFromHistory() {
   const app = await renderApp({ ...createResultOptions(), initialUrl: '/history' });

@@ -138,3 +138,15 @@ test('says that stale alerts need a connection while offline', async () => {
   expect(screen.getByText('Your alerts need a connection')).toBeVisible();
   expect(screen.queryByText(/No alerts/)).toBeNull();
 });
+
+test('says that alerts are updating while a profile change is being saved', async () => {
+  const options = createResultOptions(NO_ALERTS_SCENARIO);
+  const { server } = await renderApp({ ...options, initialUrl: '/settings' });
+  server.suspendOperation('update_profile');
+  await pressControl('Baby', 'switch');
+  await pressControl('History', 'tab');
+
+  await pressControl(/Score/);
+
+  expect(screen.getByText('Updating your alerts')).toBeVisible();
+});

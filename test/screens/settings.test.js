@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import { screen } from 'expo-router/testing-library';
 
-import { createEntitlement } from '../fake-server/builders';
 import { flushUpdates, pressControl, renderApp, setOnline } from '../support/renderApp';
 import { delayNextReply } from '../support/requestTiming';
 
