@@ -28,6 +28,16 @@ def test_overlapping_sides_give_the_whole_list(match_photos, column_ranges):
     assert match_photos(*transcripts) == match_photos("\n".join(LABEL_LINES))
 
 
+def test_two_lines_with_long_overlaps_are_joined(match_photos):
+    lines = LABEL_LINES[:2]
+
+    result = match_photos(
+        "\n".join(line[:40] for line in lines), "\n".join(line[20:] for line in lines)
+    )
+
+    assert result == match_photos("\n".join(lines))
+
+
 @pytest.mark.parametrize("damaged_text", ["Rxtxnxl Pxlmxtxte, ", "\ufffd" * 17 + ", ", ""])
 def test_second_pass_supplies_what_the_first_could_not_read(match_photos, damaged_text):
     result = match_photos(

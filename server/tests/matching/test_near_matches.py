@@ -23,6 +23,7 @@ def test_typing_error_is_corrected(match_text, printed_name, expected_id):
         ("Sodiurn Saccharin", "sodium-saccharin"),
         ("Polysorbate B0", "polysorbate-80"),
         ("Sodium. Benzoate", "sodium-benzoate"),
+        ("C42051", "ci-42051"),
         ("Cety/ Alcohol", "cetyl-alcohol"),
         ("氢氯化钠", "sodium-hydroxide"),
     ],

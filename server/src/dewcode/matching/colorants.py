@@ -10,7 +10,7 @@ from dewcode.matching.names import Name
 from dewcode.matching.normalization import build_key
 from dewcode.matching.segments import Segment
 
-COLOR_INDEX_NAME = re.compile(r"CI (\d{5})")
+COLOR_INDEX_NAME = re.compile(r"(?:CI |C|I)(\d{5})")
 KATAKANA = re.compile("[ァ-ヶｦ-ﾝ]")
 # China follows the US, whose Yellow 5 is CI 19140. Japan has its own numbers.
 JAPANESE_COLORANT_KEYS = {build_key("黄5"): build_key("CI 15985")}
@@ -18,11 +18,13 @@ IRON_OXIDES_ID = "iron-oxides"
 IRON_OXIDE_PIGMENT_IDS = frozenset({"ci-77489", "ci-77491", "ci-77492", "ci-77499"})
 
 
-def list_bare_number_names(names: Iterable[Name]) -> list[Name]:
+def list_shortened_colorant_names(names: Iterable[Name]) -> list[Name]:
+    """Return each number bare, and with one letter of "CI" lost, as OCR often reads it."""
     return [
-        name._replace(key=build_key(match[1]), text=match[1])
+        name._replace(key=build_key(prefix + match[1]), text=prefix + match[1])
         for name in names
         if (match := COLOR_INDEX_NAME.fullmatch(name.text))
+        for prefix in ("", "C", "I")
     ]
 
 

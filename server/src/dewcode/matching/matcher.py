@@ -5,7 +5,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
 from dewcode.matching.closest_name import find_closest_ingredient_id
-from dewcode.matching.colorants import list_bare_number_names
+from dewcode.matching.colorants import list_shortened_colorant_names
 from dewcode.matching.entries import IngredientNames, LabelEntry
 from dewcode.matching.label_text import parse_label_text
 from dewcode.matching.merging import merge_readings
@@ -21,7 +21,7 @@ class IngredientMatcher:
     def __init__(self, ingredients: Iterable[IngredientNames]) -> None:
         names = [name for ingredient in ingredients for name in list_ingredient_names(ingredient)]
         self._name_index = NameIndex(
-            [*list_keyword_names(), *names, *list_bare_number_names(names)]
+            [*list_keyword_names(), *names, *list_shortened_colorant_names(names)]
         )
 
     def match_transcripts(self, transcripts: Sequence[str]) -> list[LabelEntry]:

@@ -8,8 +8,9 @@ from dewcode.matching.normalization import build_key, build_key_offsets
 
 # Each of two lines must add this many characters to the other. Passes over one photo add none.
 MIN_EXTENSION_LENGTH = 3
-# About four equal characters. Shorter overlaps occur by chance between any two lists.
-MIN_CERTAIN_SCORE = 1.3
+# An overlap counts once from about 4 equal characters, since shorter ones occur by chance
+# between any two lists, and twice from about 15.
+OVERLAP_SCORE_THRESHOLDS = (1.3, 5.2)
 MIN_EXTENDED_LINE_COUNT = 3
 MIN_EXTENDED_LINE_RATIO = 0.3
 # Beyond this many, the lines are mostly other panels, which need not cross the overlap.
@@ -39,15 +40,18 @@ def _stitch_pair(first_transcript: str, second_transcript: str) -> str | None:
     line_count = min(
         sum(len(key) > SEED_LENGTH for key in keys) for keys in (first_keys, second_keys)
     )
-    certain_overlaps = [
-        overlap for overlap in overlaps.values() if overlap.score >= MIN_CERTAIN_SCORE
-    ]
-    extended_count = abs(sum(map(_get_direction, certain_overlaps)))
+    extended_count = abs(
+        sum(_get_direction(overlap) * _get_weight(overlap) for overlap in overlaps.values())
+    )
     if extended_count < max(
         MIN_EXTENDED_LINE_COUNT, MIN_EXTENDED_LINE_RATIO * min(line_count, MAX_COUNTED_LINE_COUNT)
     ):
         return None
     return _join_transcripts(first_lines, second_lines, overlaps)
+
+
+def _get_weight(overlap: Overlap) -> int:
+    return sum(overlap.score >= threshold for threshold in OVERLAP_SCORE_THRESHOLDS)
 
 
 def _get_direction(overlap: Overlap) -> int:
