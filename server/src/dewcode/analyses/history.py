@@ -9,10 +9,11 @@ from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import Select, func, select, tuple_
 from sqlalchemy.orm import Session
 
+from dewcode.accounts.models import User
 from dewcode.analyses.models import Analysis, AnalysisStatus
 from dewcode.analyses.schemas import AnalysisPage, HistoryQuery
 from dewcode.analyses.serialization import serialize_analyses
-from dewcode.analyses.visibility import build_visibility_condition, select_own_analyses
+from dewcode.analyses.visibility import IS_VISIBLE
 from dewcode.errors import ApiError, ErrorCode
 
 UNLISTED_STATUSES = [AnalysisStatus.FAILED, AnalysisStatus.CANCELLED]
@@ -22,9 +23,8 @@ SORT_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 def list_analyses(session: Session, user_id: UUID, query: HistoryQuery) -> AnalysisPage:
     matching_query = _select_matching_analyses(user_id, query)
-    is_visible = build_visibility_condition()
     page_query = (
-        matching_query.where(is_visible)
+        matching_query.where(IS_VISIBLE)
         .order_by(Analysis.created_at.desc(), Analysis.id.desc())
         .limit(query.limit + 1)
     )
@@ -36,13 +36,13 @@ def list_analyses(session: Session, user_id: UUID, query: HistoryQuery) -> Analy
     return AnalysisPage(
         items=serialize_analyses(session, page),
         next_cursor=_encode_cursor(page[-1]) if len(analyses) > query.limit else None,
-        hidden_count=_count_rows(session, matching_query.where(~is_visible)),
+        hidden_count=_count_rows(session, matching_query.where(~IS_VISIBLE)),
     )
 
 
 def count_visible_favorites(session: Session, user_id: UUID) -> int:
     favorites_query = _select_matching_analyses(user_id, HistoryQuery(favorite=True))
-    return _count_rows(session, favorites_query.where(build_visibility_condition()))
+    return _count_rows(session, favorites_query.where(IS_VISIBLE))
 
 
 def normalize_search_text(text: str) -> str:
@@ -55,7 +55,11 @@ def normalize_search_text(text: str) -> str:
 
 
 def _select_matching_analyses(user_id: UUID, query: HistoryQuery) -> Select[Analysis]:
-    statement = select_own_analyses(user_id).where(Analysis.status.not_in(UNLISTED_STATUSES))
+    statement = (
+        select(Analysis)
+        .join(User)
+        .where(User.id == user_id, Analysis.status.not_in(UNLISTED_STATUSES))
+    )
     if query.favorite:
         statement = statement.where(Analysis.favorite)
     for word in normalize_search_text(query.q).split():

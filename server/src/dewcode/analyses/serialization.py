@@ -5,11 +5,13 @@ from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from dewcode.analyses.models import Analysis, AnalysisIngredient
+from dewcode.analyses.results import CHECKED_INGREDIENT_ID
 from dewcode.analyses.schemas import AnalysisIngredientRead, AnalysisRead, PossibleMatchRead
+from dewcode.catalogue.models import Ingredient
 from dewcode.catalogue.schemas import IngredientSummary
 from dewcode.catalogue.summaries import load_summaries
 from dewcode.scoring.ratings import is_highlighted_red
@@ -17,19 +19,31 @@ from dewcode.scoring.score import calculate_deductions, get_score_band, is_partl
 
 
 class EntryRow(NamedTuple):
-    """The columns of an `AnalysisIngredient`, which load several times faster than the object."""
+    """A row of ENTRY_QUERY, which loads several times faster than `AnalysisIngredient` objects."""
 
     analysis_id: UUID
     position: int
     raw_text: str
     may_contain: bool
     ingredient_id: str | None
-    closest_ingredient_id: str | None
     alerts: list[str]
+    checked_ingredient_id: str | None
+    checksum: str | None
 
 
-ENTRY_QUERY = select(*(getattr(AnalysisIngredient, name) for name in EntryRow._fields)).order_by(
-    AnalysisIngredient.position
+ENTRY_QUERY = (
+    select(
+        AnalysisIngredient.analysis_id,
+        AnalysisIngredient.position,
+        AnalysisIngredient.raw_text,
+        AnalysisIngredient.may_contain,
+        AnalysisIngredient.ingredient_id,
+        AnalysisIngredient.alerts,
+        CHECKED_INGREDIENT_ID,
+        select(Ingredient.checksum).where(Ingredient.id == CHECKED_INGREDIENT_ID).scalar_subquery(),
+    )
+    .where(AnalysisIngredient.analysis_id.in_(bindparam("analysis_ids")))
+    .order_by(AnalysisIngredient.position)
 )
 
 
@@ -47,10 +61,14 @@ def serialize_analyses(session: Session, analyses: Sequence[Analysis]) -> list[A
 def _load_entries(
     session: Session, analysis_ids: list[UUID]
 ) -> dict[UUID, list[AnalysisIngredientRead]]:
-    query = ENTRY_QUERY.where(AnalysisIngredient.analysis_id.in_(analysis_ids))
-    rows = [EntryRow(*columns) for columns in session.execute(query).all()]
-    ingredient_ids = {row.ingredient_id or row.closest_ingredient_id for row in rows}
-    summaries = load_summaries(session, filter(None, ingredient_ids))
+    result = session.execute(ENTRY_QUERY, {"analysis_ids": analysis_ids})
+    rows = [EntryRow(*columns) for columns in result.all()]
+    checksums_by_id = {
+        row.checked_ingredient_id: row.checksum
+        for row in rows
+        if row.checked_ingredient_id and row.checksum
+    }
+    summaries = load_summaries(session, checksums_by_id)
     entries = defaultdict(list)
     for row in rows:
         entries[row.analysis_id].append(_build_entry(row, summaries))
@@ -100,6 +118,6 @@ def _build_entry(
 def _build_possible_match(
     row: EntryRow, summaries: Mapping[str, IngredientSummary]
 ) -> PossibleMatchRead | None:
-    if row.closest_ingredient_id is None:
+    if row.checked_ingredient_id is None:
         return None
-    return PossibleMatchRead(ingredient=summaries[row.closest_ingredient_id], alerts=row.alerts)
+    return PossibleMatchRead(ingredient=summaries[row.checked_ingredient_id], alerts=row.alerts)

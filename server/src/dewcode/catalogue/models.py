@@ -1,9 +1,8 @@
 import textwrap
-from collections.abc import Iterable
 from typing import Any
 
-from sqlalchemy import ColumnElement, Computed, Text, any_, literal
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy import Computed
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dewcode.database import Base
@@ -62,11 +61,6 @@ class Ingredient(Base):
     @property
     def deep_text_preview(self) -> str:
         return textwrap.shorten(self.deep_text, DEEP_TEXT_PREVIEW_LENGTH, placeholder="…")
-
-
-def build_id_condition(ingredient_ids: Iterable[str]) -> ColumnElement[bool]:
-    """Pass `ingredient_ids` as one array, where `in_` would bind a parameter for each."""
-    return Ingredient.id == any_(literal(list(ingredient_ids), ARRAY(Text)))
 
 
 class IngredientFamily(Base):

@@ -6,19 +6,14 @@ from contextlib import contextmanager
 from dataclasses import asdict, fields
 from typing import Any
 
-from sqlalchemy import delete, select, text, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Text, any_, delete, literal, select, text, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import Session
 
 from dewcode.analyses.results import recalculate_stale_results
 from dewcode.catalogue.entry import Catalogue, CatalogueEntry
 from dewcode.catalogue.errors import CatalogueDataError
-from dewcode.catalogue.models import (
-    CatalogueVersion,
-    Ingredient,
-    IngredientFamily,
-    build_id_condition,
-)
+from dewcode.catalogue.models import CatalogueVersion, Ingredient, IngredientFamily
 from dewcode.database import SessionFactory, acquire_advisory_lock
 from dewcode.scoring.ratings import has_same_ratings
 
@@ -89,7 +84,8 @@ def _list_changed_entries(session: Session, catalogue: Catalogue) -> list[Catalo
 
 def _mark_changed_ratings(session: Session, entries: Sequence[CatalogueEntry]) -> None:
     entries_by_id = {entry.id: entry for entry in entries}
-    for ingredient in session.scalars(select(Ingredient).where(build_id_condition(entries_by_id))):
+    is_changed = Ingredient.id == any_(literal(list(entries_by_id), ARRAY(Text)))
+    for ingredient in session.scalars(select(Ingredient).where(is_changed)):
         if not has_same_ratings(ingredient, entries_by_id[ingredient.id]):
             ingredient.has_stale_results = True
 

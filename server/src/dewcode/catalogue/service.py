@@ -8,7 +8,6 @@ from sqlalchemy.orm import Session
 from dewcode.accounts.users import get_user
 from dewcode.catalogue.models import Ingredient, IngredientFamily
 from dewcode.catalogue.schemas import IngredientFamilyRead, IngredientRead, IngredientSummary
-from dewcode.catalogue.summaries import load_summaries
 from dewcode.errors import ApiError, ErrorCode
 from dewcode.matching.search import IngredientSearch
 
@@ -17,8 +16,11 @@ def search_ingredients(
     session: Session, search: IngredientSearch, query: str, limit: int
 ) -> list[IngredientSummary]:
     ranked_ids = search.find_ingredient_ids(query, limit)
-    summaries = load_summaries(session, ranked_ids)
-    return [summaries[ingredient_id] for ingredient_id in ranked_ids]
+    ingredients = session.scalars(select(Ingredient).where(Ingredient.id.in_(ranked_ids)))
+    return [
+        IngredientSummary.model_validate(ingredient)
+        for ingredient in sorted(ingredients, key=lambda row: ranked_ids.index(row.id))
+    ]
 
 
 def get_ingredient(session: Session, ingredient_id: str) -> Ingredient:
