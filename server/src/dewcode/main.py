@@ -13,6 +13,7 @@ from dewcode.adapters import Adapters
 from dewcode.analyses.router import router as analyses_router
 from dewcode.analyses.uploads import MAX_UPLOAD_BYTES
 from dewcode.api.body_limit import BodyLimitMiddleware
+from dewcode.api.cache_control import NoStoreMiddleware
 from dewcode.api.dependencies import AppContext
 from dewcode.api.error_handlers import register_error_handlers
 from dewcode.api.health import router as health_router
@@ -74,6 +75,7 @@ def define_api() -> FastAPI:
     )
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/analyses": MAX_UPLOAD_BYTES})
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
