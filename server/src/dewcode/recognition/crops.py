@@ -7,7 +7,7 @@ import numpy as np
 from cv2.typing import MatLike
 from numpy.typing import NDArray
 
-from dewcode.recognition.lines import TextLine
+from dewcode.recognition.lines import POINT_SPACING, TextLine
 from dewcode.recognition.networks import CROP_HEIGHT, FRAME_WIDTH
 from dewcode.recognition.pitch import PitchEstimator
 
@@ -15,6 +15,9 @@ from dewcode.recognition.pitch import PitchEstimator
 END_PADDING = 0.6
 MAX_CROP_WIDTH = 6000
 MAX_OVERSAMPLING = 3
+COLUMNS_PER_POINT = 8
+# Relative to the line's highest contrast.
+MIN_PRINT_CONTRAST = 0.3
 
 
 def calculate_column_xs(
@@ -48,3 +51,13 @@ def sample_crop(image: MatLike, line: TextLine, column_xs: NDArray[np.float64]) 
         borderMode=cv2.BORDER_REPLICATE,
     )
     return cv2.resize(band, (len(column_xs), CROP_HEIGHT), interpolation=cv2.INTER_AREA)
+
+
+def find_printed_xs(image: MatLike, line: TextLine) -> NDArray[np.float64]:
+    """Return the points of `line` that lie on print, and not in a wide space."""
+    offsets = np.linspace(-0.5, 0.5, COLUMNS_PER_POINT) * POINT_SPACING * line.height
+    crop = sample_crop(image, line, np.add.outer(line.xs, offsets).ravel())
+    core = crop[CROP_HEIGHT // 3 : -CROP_HEIGHT // 3].astype(np.float32)
+    patches = core.reshape(len(core), len(line.xs), COLUMNS_PER_POINT, -1)
+    contrasts = patches.std(axis=(0, 2)).max(axis=1)
+    return np.extract(contrasts > MIN_PRINT_CONTRAST * contrasts.max(), line.xs)

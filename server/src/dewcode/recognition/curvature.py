@@ -8,7 +8,7 @@ from collections.abc import Sequence
 
 import cv2
 import numpy as np
-from cv2.typing import MatLike
+from cv2.typing import MatLike, Scalar
 from numpy.polynomial.polynomial import polyvander, polyvander2d
 from numpy.typing import NDArray
 
@@ -24,7 +24,7 @@ OUTLIER_DEVIATION = 0.1
 MARGIN = 1.5
 
 
-def flatten_image(image: MatLike, lines: Sequence[TextLine]) -> MatLike:
+def flatten_image(image: MatLike, lines: Sequence[TextLine], border_color: Scalar) -> MatLike:
     """Shift the pixels of `image` vertically so that `lines` become straight and level."""
     lines = [line for line in lines if line.length >= MIN_LINE_LENGTH]
     if not lines:
@@ -51,7 +51,8 @@ def flatten_image(image: MatLike, lines: Sequence[TextLine]) -> MatLike:
     )
     map_x, map_y = np.meshgrid(columns.astype(np.float32), rows.astype(np.float32))
     map_y += np.einsum("rd,cd->rc", row_terms, radius * column_terms @ coefficients)
-    return cv2.remap(image, map_x, map_y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
+    # A replicated border would draw out cut letters into stripes, which detect as a barcode.
+    return cv2.remap(image, map_x, map_y, cv2.INTER_CUBIC, borderValue=border_color)
 
 
 def _fit_displacement(lines: Sequence[TextLine]) -> NDArray[np.float64]:

@@ -15,9 +15,11 @@ MAX_WORD_GAP = 1.5
 MAX_JUSTIFIED_GAP = 12
 MAX_ALIGNMENT_OFFSET = 0.4
 
+JOIN_ITERATION_COUNT = 3
 MAX_HEIGHT_RATIO = 1.7
 MIN_COLUMN_LINE_COUNT = 3
-# A line that spans several columns continues only one that has this share of its width.
+# Shares of a line's width. A line that spans several columns continues only a main one.
+MIN_COLUMN_SHARE = 0.2
 MIN_MAIN_COLUMN_SHARE = 0.55
 # Bounds the pairwise matrices on a photo of noise or texture.
 MAX_FRAGMENT_COUNT = 1000
@@ -59,8 +61,11 @@ def arrange_blocks(fragments: Sequence[TextLine]) -> list[TextBlock]:
     """Return the paragraphs and columns that `fragments` form, in reading order."""
     if not fragments:
         return []
-    longest_fragments = sorted(fragments, key=lambda line: line.length)[-MAX_FRAGMENT_COUNT:]
-    return _order_blocks(_group_lines(_join_fragments(longest_fragments)))
+    lines = sorted(fragments, key=lambda line: line.length)[-MAX_FRAGMENT_COUNT:]
+    # Each joined line lets its neighbours join, which closes a patch of glare row by row.
+    for _ in range(JOIN_ITERATION_COUNT):
+        lines = _join_fragments(lines)
+    return _order_blocks(_group_lines(lines))
 
 
 def _join_fragments(fragments: Sequence[TextLine]) -> list[TextLine]:
@@ -101,9 +106,10 @@ def _concatenate_fragments(fragments: Sequence[TextLine]) -> TextLine:
 def _group_lines(lines: Sequence[TextLine]) -> list[TextBlock]:
     pairs = _LinePairs(lines)
     can_link = pairs.is_in_next_row & pairs.has_similar_height
-    is_only_link = (can_link.sum(axis=0) == 1) & (can_link.sum(axis=1, keepdims=True) == 1)
-    can_link &= is_only_link | (pairs.overlap_share >= MIN_MAIN_COLUMN_SHARE)
-    chains = _link_chains(can_link, costs=pairs.vertical_offset)
+    is_column = can_link & (pairs.overlap_share >= MIN_COLUMN_SHARE)
+    spans_columns = (is_column.sum(axis=0) > 1) | (is_column.sum(axis=1, keepdims=True) > 1)
+    can_link &= ~spans_columns | (pairs.overlap_share >= MIN_MAIN_COLUMN_SHARE)
+    chains = _link_chains(can_link, costs=-pairs.overlap_share)
     return [[lines[index] for index in chain] for chain in chains]
 
 

@@ -59,6 +59,14 @@ def trace_lines(probability_map: MatLike, image_shape: tuple[int, ...]) -> list[
     return [TextLine(line.xs * scale_x, line.ys * scale_y, line.height * scale_y) for line in lines]
 
 
+def fill_missed_cores(fine_map: MatLike, coarse_map: MatLike, core_thickness: int) -> MatLike:
+    """Use `coarse_map` wherever `fine_map` has no line: the network misses whole patches."""
+    line_height = round(core_thickness * (1 + CORE_EXPANSION_RATIO))
+    kernel = np.ones((line_height, core_thickness), np.uint8)
+    has_line = cv2.dilate(fine_map, kernel) > CORE_THRESHOLD
+    return np.where(has_line, fine_map, cv2.resize(coarse_map, fine_map.shape[::-1]))
+
+
 def _find_cores(mask: NDArray[np.uint8]) -> Iterator[tuple[Window, NDArray[np.bool_]]]:
     _, labels, statistics, _ = cv2.connectedComponentsWithStats(mask, connectivity=4)
     for label, (left, top, width, height, area) in enumerate(statistics[1:].tolist(), start=1):

@@ -1,5 +1,6 @@
 """PaddleOCR's detection and recognition networks on ONNX Runtime."""
 
+import math
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -9,8 +10,12 @@ import onnxruntime
 from cv2.typing import MatLike
 from numpy.typing import NDArray
 
+from dewcode.recognition.contrast import normalize_contrast
+
 # The detection network requires both input sides to be multiples of its stride.
 DETECTION_STRIDE = 32
+# About two line heights at the scales that detection runs at.
+CONTRAST_WINDOW_SIZE = 45
 CROP_HEIGHT = 48
 # The recognition network outputs one frame for this many columns of a crop.
 FRAME_WIDTH = 8
@@ -33,15 +38,17 @@ class TextDetector:
     def __init__(self, model_path: Path, thread_count: int) -> None:
         self._session = _create_session(model_path, thread_count)
 
-    def detect_text(self, image: MatLike, scale: float) -> NDArray[np.float32]:
-        """Return each pixel's probability of being in a line's core, at about `scale`."""
+    def detect_text(self, image: MatLike, max_scale: float, max_pixel_count: int) -> MatLike:
+        """Return the probability map of line cores, at the largest size within both limits."""
+        scale = min(max_scale, math.sqrt(max_pixel_count / math.prod(image.shape[:2])))
         height, width = (
             max(1, round(side * scale / DETECTION_STRIDE)) * DETECTION_STRIDE
             for side in image.shape[:2]
         )
         interpolation = cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
         resized_image = cv2.resize(image, (width, height), interpolation=interpolation)
-        return _run_network(self._session, resized_image).reshape(height, width)
+        normalized_image = normalize_contrast(resized_image, CONTRAST_WINDOW_SIZE)
+        return _run_network(self._session, normalized_image).reshape(height, width)
 
 
 class TextRecognizer:

@@ -7,20 +7,29 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 25_000_000
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
 # The app uploads 2,000 px; other clients' photos are reduced to bound the worker's memory.
 MAX_DECODED_SIDE = 3000
+EXIF_TRANSPOSITIONS = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
-class InvalidPhotoError(ValueError):
+class InvalidPhotoError(Exception):
     """The bytes are not a complete photo in one of PHOTO_FORMATS."""
 
 
-class PhotoTooLargeError(ValueError):
+class PhotoTooLargeError(Exception):
     """The photo exceeds MAX_PHOTO_BYTES or MAX_PIXEL_COUNT."""
 
 
@@ -35,10 +44,11 @@ def validate_photo(photo_bytes: bytes) -> None:
 def decode_photo(photo_bytes: bytes) -> Image.Image:
     """Return the photo as an upright RGB image with no side over MAX_DECODED_SIDE."""
     with _open_photo(photo_bytes) as image:
-        ImageOps.exif_transpose(image, in_place=True)
+        # ImageOps.exif_transpose also rewrites the metadata, which fails if a tag is damaged.
+        transposition = EXIF_TRANSPOSITIONS.get(image.getexif().get(ExifTags.Base.Orientation, 1))
         rgb_image = _convert_to_rgb(image)
     rgb_image.thumbnail((MAX_DECODED_SIDE, MAX_DECODED_SIDE))
-    return rgb_image
+    return rgb_image if transposition is None else rgb_image.transpose(transposition)
 
 
 @contextmanager
@@ -57,7 +67,7 @@ def _open_photo(photo_bytes: bytes) -> Iterator[Image.Image]:
             yield image
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError(f"photo exceeds MAX_PIXEL_COUNT, {MAX_PIXEL_COUNT}") from error
-    except (OSError, SyntaxError) as error:
+    except (OSError, SyntaxError, ValueError) as error:
         raise InvalidPhotoError("photo is not a complete JPEG, PNG or WebP file") from error
 
 

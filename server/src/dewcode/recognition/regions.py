@@ -10,7 +10,18 @@ from cv2.typing import MatLike
 
 from dewcode.recognition.curvature import flatten_image
 from dewcode.recognition.lines import CORE_THRESHOLD, MIN_CORE_WIDTH, trace_lines
+from dewcode.recognition.networks import TextDetector
 
+# In pixels. No legible line fits into a narrower photo.
+MIN_PHOTO_SIDE = 12
+MAX_ENLARGEMENT = 2
+# Cores cover about a quarter of a close-up. Far less suggests print too small to resolve, so
+# detection is repeated at a higher resolution.
+MIN_LINE_COVERAGE = 0.06
+SMALL_PRINT_PIXEL_COUNT = 900_000
+# Shares of the photo's long side. Text within a small box belongs to a distant product.
+MAX_DISTANT_TEXT_SHARE = 0.4
+CROP_MARGIN_SHARE = 0.2
 # In core thicknesses. A shorter core has no reliable direction.
 MIN_ELONGATION = 5
 # Less text than this across the main direction is a batch code or a barcode, not a list.
@@ -28,6 +39,7 @@ class TextRegion:
     """An image whose lines are horizontal, though possibly upside down."""
 
     image: MatLike
+    coarse_map: MatLike
     # Of the small print, in pixels of `image`.
     core_thickness: float
 
@@ -40,12 +52,43 @@ class _Core:
     elongation: float
 
 
-def find_text_regions(image: MatLike, probability_map: MatLike) -> list[TextRegion]:
-    """Return a region for the main text direction, and one for any text printed across it."""
+def find_text_regions(detector: TextDetector, image: MatLike, pixel_count: int) -> list[TextRegion]:
+    """Return a region for the main text direction, and one for any text printed across it.
+
+    The text is located in a copy of `image` with about `pixel_count` pixels.
+    """
+    if min(image.shape[:2]) < MIN_PHOTO_SIDE:
+        return []
+    probability_map = detector.detect_text(image, MAX_ENLARGEMENT, pixel_count)
     cores = _measure_cores(probability_map, image.shape)
+    if _calculate_line_coverage(cores, image.shape) < MIN_LINE_COVERAGE:
+        image = _crop_to_distant_text(image, cores)
+        probability_map = detector.detect_text(image, MAX_ENLARGEMENT, SMALL_PRINT_PIXEL_COUNT)
+        cores = _measure_cores(probability_map, image.shape)
+    return [_extract_region(image, probability_map, group) for group in _group_by_direction(cores)]
+
+
+def _calculate_line_coverage(cores: Sequence[_Core], image_shape: tuple[int, ...]) -> float:
+    line_area = sum(core.elongation * core.thickness**2 for core in _select_long_cores(cores))
+    return line_area / math.prod(image_shape[:2])
+
+
+def _crop_to_distant_text(image: MatLike, cores: Sequence[_Core]) -> MatLike:
+    if not cores:
+        return image
+    left, top, width, height = cv2.boundingRect(np.concatenate([core.corners for core in cores]))
+    if max(width, height) > MAX_DISTANT_TEXT_SHARE * max(image.shape):
+        return image
+    margin = round(CROP_MARGIN_SHARE * max(image.shape))
+    return image[
+        max(0, top - margin) : top + height + margin, max(0, left - margin) : left + width + margin
+    ]
+
+
+def _group_by_direction(cores: Sequence[_Core]) -> list[list[_Core]]:
     if not cores:
         return []
-    long_cores = [core for core in cores if core.elongation >= MIN_ELONGATION] or cores
+    long_cores = _select_long_cores(cores) or cores
     main_angle = _calculate_mean_angle(long_cores)
     crosswise_cores = [
         core for core in long_cores if math.cos(2 * (core.angle_radians - main_angle)) < 0
@@ -53,7 +96,7 @@ def find_text_regions(image: MatLike, probability_map: MatLike) -> list[TextRegi
     core_groups = [[core for core in cores if core not in crosswise_cores]]
     if sum(core.elongation for core in crosswise_cores) >= MIN_CROSSWISE_ELONGATION:
         core_groups.append(crosswise_cores)
-    return [_extract_region(image, probability_map, group) for group in core_groups]
+    return core_groups
 
 
 def _measure_cores(probability_map: MatLike, image_shape: tuple[int, ...]) -> list[_Core]:
@@ -76,6 +119,10 @@ def _measure_core(contour: MatLike, pixel_size: float) -> _Core:
     return _Core(corners, math.atan2(side_y, side_x), thickness, length / thickness)
 
 
+def _select_long_cores(cores: Sequence[_Core]) -> list[_Core]:
+    return [core for core in cores if core.elongation >= MIN_ELONGATION]
+
+
 def _calculate_mean_angle(cores: Sequence[_Core]) -> float:
     # Doubling the angles makes opposite directions equal.
     direction = sum(core.elongation * np.exp(2j * core.angle_radians) for core in cores)
@@ -83,7 +130,7 @@ def _calculate_mean_angle(cores: Sequence[_Core]) -> float:
 
 
 def _extract_region(image: MatLike, probability_map: MatLike, cores: Sequence[_Core]) -> TextRegion:
-    long_cores = [core for core in cores if core.elongation >= MIN_ELONGATION] or cores
+    long_cores = _select_long_cores(cores) or cores
     core_thickness = float(
         np.quantile(
             [core.thickness for core in long_cores],
@@ -95,19 +142,23 @@ def _extract_region(image: MatLike, probability_map: MatLike, cores: Sequence[_C
     transform = _create_rotation(math.degrees(_calculate_mean_angle(long_cores)))
     left, top, width, height = _calculate_bounds(image.shape, cores, transform, core_thickness)
     transform[:, 2] = (-left, -top)
-    level_image = cv2.warpAffine(
-        image, transform, (width, height), flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE
+    # The map is a fourth channel, so that it is warped exactly as the image is.
+    map_channel = cv2.resize(cv2.convertScaleAbs(probability_map, alpha=255), image.shape[1::-1])
+    layers = cv2.merge([image, map_channel])
+    layers = cv2.warpAffine(
+        layers, transform, (width, height), flags=cv2.INTER_CUBIC, borderValue=cv2.mean(image)
     )
-    # The map keeps its own, lower resolution.
-    scale = max(probability_map.shape) / max(image.shape[:2])
-    scale_y, scale_x = np.divide(image.shape[:2], probability_map.shape)
-    level_map = cv2.warpAffine(
-        probability_map,
-        scale * transform * (scale_x, scale_y, 1),
-        (math.ceil(width * scale), math.ceil(height * scale)),
+    map_scale = max(probability_map.shape) / max(image.shape)
+    lines = trace_lines(_extract_map(layers, map_scale), layers.shape)
+    layers = flatten_image(layers, lines, border_color=cv2.mean(image))
+    return TextRegion(
+        cv2.cvtColor(layers, cv2.COLOR_RGBA2RGB), _extract_map(layers, map_scale), core_thickness
     )
-    lines = trace_lines(level_map, level_image.shape)
-    return TextRegion(flatten_image(level_image, lines), core_thickness)
+
+
+def _extract_map(layers: MatLike, scale: float) -> MatLike:
+    height, width = (math.ceil(side * scale) for side in layers.shape[:2])
+    return cv2.resize(layers[..., 3], (width, height)) / np.float32(255)
 
 
 def _create_rotation(angle_degrees: float) -> MatLike:

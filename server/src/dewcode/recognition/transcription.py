@@ -6,8 +6,9 @@ from statistics import fmean
 import cv2
 import numpy as np
 from cv2.typing import MatLike
+from numpy.typing import NDArray
 
-from dewcode.recognition.crops import calculate_column_xs, sample_crop
+from dewcode.recognition.crops import calculate_column_xs, find_printed_xs, sample_crop
 from dewcode.recognition.layout import TextBlock
 from dewcode.recognition.lines import TextLine
 from dewcode.recognition.networks import CROP_HEIGHT, Character, TextRecognizer
@@ -52,15 +53,11 @@ class RegionTranscriber:
     """Reads the lines of one image in one pass."""
 
     def __init__(
-        self,
-        recognizer: TextRecognizer,
-        image: MatLike,
-        pitch_estimator: PitchEstimator,
-        frames_per_character: float,
+        self, recognizer: TextRecognizer, image: MatLike, frames_per_character: float
     ) -> None:
         self._recognizer = recognizer
         self._image = image
-        self._pitch_estimator = pitch_estimator
+        self._pitch_estimator = PitchEstimator()
         self._frames_per_character = frames_per_character
         self._total_crop_width = 0
 
@@ -82,13 +79,13 @@ class RegionTranscriber:
                 break
             characters = reading
             self._pitch_estimator.add_line(line, characters)
-        return format_line(line, characters)
+        return _format_line(characters, find_printed_xs(self._image, line))
 
 
-def format_line(line: TextLine, characters: Sequence[Character]) -> str:
-    """Join `characters`, marking each stretch of `line` that was detected but not read."""
-    point_indices = np.searchsorted(line.xs, [character.x for character in characters])
-    skipped_counts = np.diff(point_indices, prepend=0, append=len(line.xs)).tolist()
+def _format_line(characters: Sequence[Character], printed_xs: NDArray[np.float64]) -> str:
+    """Join `characters`, marking each run of `printed_xs` in which none was read."""
+    point_indices = np.searchsorted(printed_xs, [character.x for character in characters])
+    skipped_counts = np.diff(point_indices, prepend=0, append=len(printed_xs)).tolist()
     texts = [*(character.text for character in characters), ""]
     return "".join(
         UNREADABLE_CHARACTER * count + text if count >= MIN_UNREADABLE_COUNT else text
