@@ -16,7 +16,7 @@ captureCard('premium', 'retinol', 'In depth', { entitlement: createEntitlement()
 captureCard('prohibited', 'butylphenyl-methylpropional', 'Banned in the EU');
 captureCard('limited-data', 'sodium-hyaluronate-crosspolymer', 'Limited data');
 captureCard('no-findings', 'adapalene', 'References');
-captureCard('blacklisted', 'parfum', 'You get an alert', {
+captureCard('blacklisted', 'parfum', 'We flag it in every scan', {
   blacklist: [{ ingredientId: 'parfum' }],
 });
 captureCard('family', 'linalool', 'Already covered', {
