@@ -11,9 +11,9 @@ export function useIsTextLarge() {
   return useWindowDimensions().fontScale > LIMITED_FONT_SCALE;
 }
 
-export function useIsWindowShort() {
+export function useIsWindowShort(minHeight = MIN_REGULAR_HEIGHT) {
   const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < MIN_REGULAR_HEIGHT;
+  return height / fontScale < minHeight;
 }
 
 export function useIsWindowNarrow() {

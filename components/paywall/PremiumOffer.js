@@ -10,9 +10,12 @@ import { usePlans } from '../../hooks/billing';
 import { useIsWindowShort } from '../../hooks/windowLayout';
 import { t } from '../../i18n';
 
+// The window height that shows the benefits, both plans and the footer together.
+const FULL_OFFER_HEIGHT = 760;
+
 /** A short window shows the plans and their terms first, so the price is in view with Subscribe. */
 export function PremiumOffer({ checkout }) {
-  const isWindowShort = useIsWindowShort();
+  const isWindowShort = useIsWindowShort(FULL_OFFER_HEIGHT);
   const plansQuery = usePlans();
   const [selectedPlanId, setSelectedPlanId] = useState(null);
   const plans = plansQuery.data ?? [];
