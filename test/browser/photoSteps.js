@@ -7,8 +7,11 @@ export async function choosePhoto(page, button, photoPath) {
 export async function dragOverPhoto(page, from, to) {
   const box = await page.getByRole('img', { name: 'Your photo of the label' }).boundingBox();
   const toPagePoint = ([x, y]) => [box.x + x * box.width, box.y + y * box.height];
-  await page.mouse.move(...toPagePoint(from));
+  const [startX, startY] = toPagePoint(from);
+  await page.mouse.move(startX + 1, startY);
   await page.mouse.down();
+  // The first move only activates the pan gesture, which measures its translation from there.
+  await page.mouse.move(startX, startY);
   await page.mouse.move(...toPagePoint(to), { steps: 12 });
   await page.mouse.up();
 }

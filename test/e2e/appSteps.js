@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 import { API_URL, getSampleLabelPath } from '../browser/environment';
 import { choosePhoto } from '../browser/photoSteps';
 import { getButton } from '../screenshots/scanSteps';
