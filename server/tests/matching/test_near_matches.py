@@ -83,6 +83,8 @@ def test_end_of_a_name_cut_on_the_previous_line_is_not_a_match(match_photos):
     ("printed_name", "expected_id"),
     [
         ("Methylisothiaz", "methylisothiazolinone"),
+        ("Methylis", "methylisothiazolinone"),
+        ("Butylphen", "butylphenyl-methylpropional"),
         ("Retnyl Palm", "retinyl-palmitate"),
         ("Encapsulated Retinol", "retinol"),
         ("Xqzwvk", None),

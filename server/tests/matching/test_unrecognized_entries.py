@@ -35,8 +35,16 @@ def test_garbled_last_name_after_a_misread_comma_is_kept(match_photos):
         f"Ingredients:\n{UNREADABLE_LINE}\nGlycerin, Urea, Parfum.",
         f"{UNREADABLE_LINE}\nPEG-100 Stearate, BHT,\n{UNREADABLE_LINE}\nCI 77891, Mica",
         "Ingredients: Aqua, Glycerin, Urea, " + "xqzwv kjhgf " * 8,
+        "Ingredients: Aqua, Glycerin, Urea, Cetea\nTalc, Mica, Panthenol, Methylis\nKaolin, Parfum",
     ],
-    ids=["after", "in the next block", "before", "around Latin names", "garbled"],
+    ids=[
+        "after",
+        "in the next block",
+        "before",
+        "around Latin names",
+        "garbled",
+        "cut by the edge",
+    ],
 )
 def test_unreadable_stretch_makes_the_list_partly_read(matcher, transcript):
     entries = matcher.match_transcripts([transcript])
@@ -47,6 +55,16 @@ def test_unreadable_stretch_makes_the_list_partly_read(matcher, transcript):
 
 def test_unreadable_block_after_a_finished_list_is_not_counted(match_photos):
     assert match_photos(f"Ingredients: Aqua, Urea.\n\n{UNREADABLE_LINE}") == ["aqua", "urea"]
+
+
+def test_missing_active_section_counts_as_unread(match_photos):
+    assert match_photos("Inactive ingredients: Aqua, Urea") == ["aqua", "urea", "?…"]
+
+
+def test_active_section_on_another_photo_is_not_missing(match_photos):
+    result = match_photos("Inactive ingredients: Aqua, Urea", "Active ingredient: Zinc Oxide 20%")
+
+    assert result == ["zinc-oxide", "aqua", "urea"]
 
 
 def test_long_ferment_name_is_one_entry(match_text):

@@ -25,6 +25,9 @@ def find_closest_ingredient_id(key: str, name_index: NameIndex) -> str | None:
         or name_index.measure_completions(key).name_count > MAX_COMPLETION_COUNT
     ):
         return None
+    completion = name_index.find_most_frequent_completion(key)
+    if completion and completion.frequency:
+        return completion.ingredient_id
     candidates = name_index.find_containing_names(
         key, CANDIDATE_COUNT
     ) + name_index.find_contained_names(key, CANDIDATE_COUNT)

@@ -13,6 +13,7 @@ from dewcode.matching.name_index import NameIndex
 from dewcode.matching.names import list_ingredient_names, list_keyword_names
 from dewcode.matching.reading import ReadEntry, read_label
 from dewcode.matching.stitching import stitch_transcripts
+from dewcode.matching.unknown_text import UNREAD_TEXT
 
 
 class IngredientMatcher:
@@ -38,7 +39,12 @@ class IngredientMatcher:
             else read_label(label, self._name_index, is_continuation=True)
             for label, reading in zip(labels, readings, strict=True)
         ]
-        return self._finish_entries(merge_readings(readings))
+        reading = merge_readings(readings)
+        # Each cut line, like a missing section, hides at least one entry outside the photo.
+        hidden_count = reading.cut_line_count + reading.lacks_active_ingredients
+        return (
+            self._finish_entries(reading.entries) + [LabelEntry(UNREAD_TEXT, None)] * hidden_count
+        )
 
     def match_typed_text(self, text: str) -> list[LabelEntry]:
         """Match a typed or pasted list, which needs no heading however short it is."""

@@ -17,18 +17,32 @@ EDIT_PENALTY = 4
 MIN_RESOLVED_LENGTH_RATIO = 0.6
 
 
-def merge_readings(readings: Sequence[Reading]) -> list[ReadEntry]:
-    return reduce(_merge_pair, readings).entries if readings else []
+def merge_readings(readings: Sequence[Reading]) -> Reading:
+    """At least one of `readings` must have entries."""
+    return reduce(_merge_pair, [reading for reading in readings if reading.entries])
 
 
 def _merge_pair(first: Reading, second: Reading) -> Reading:
     if first.ingredient_ids.isdisjoint(second.ingredient_ids):
-        start, end = sorted((first, second), key=lambda reading: not reading.has_heading)
+        start, end = sorted(
+            (first, second),
+            key=lambda reading: (not reading.has_heading, reading.lacks_active_ingredients),
+        )
         entries = start.entries + end.entries
+        cut_line_count = max(first.cut_line_count, second.cut_line_count)
     else:
         base, other = sorted((first, second), key=lambda reading: -len(reading.ingredient_ids))
         entries = _merge_overlapping(base, other)
-    return Reading(entries, first.key + second.key, first.has_heading or second.has_heading)
+        cut_line_count = base.cut_line_count
+    headed_readings = [reading for reading in (first, second) if reading.has_heading]
+    return Reading(
+        entries=entries,
+        key=first.key + second.key,
+        has_heading=bool(headed_readings),
+        cut_line_count=cut_line_count,
+        lacks_active_ingredients={reading.lacks_active_ingredients for reading in headed_readings}
+        == {True},
+    )
 
 
 def _merge_overlapping(base: Reading, other: Reading) -> list[ReadEntry]:

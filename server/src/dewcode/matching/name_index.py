@@ -13,7 +13,7 @@ from rapidfuzz.distance import Prefix
 
 from dewcode.matching.affix_index import AffixIndex, Extensions
 from dewcode.matching.names import Name
-from dewcode.matching.normalization import build_key, measure_key
+from dewcode.matching.normalization import LAST_CHARACTER, build_key, measure_key
 from dewcode.matching.trigram_index import TrigramIndex
 
 MIN_SHARED_TRIGRAM_RATIO = 0.45
@@ -86,6 +86,15 @@ class NameIndex:
         shared_counts = self._trigrams.count_shared_trigrams(key)
         indexes = np.flatnonzero(shared_counts > MIN_FRAGMENT_TRIGRAM_RATIO * trigram_count)
         return self._rank_names(indexes, shared_counts[indexes] / trigram_count, limit)
+
+    def find_most_frequent_completion(self, prefix: str) -> Name | None:
+        start, end = (bisect_right(self._keys, key) for key in (prefix, prefix + LAST_CHARACTER))
+        names = [self._names_by_key[key] for key in self._keys[start:end]]
+        return max(
+            names,
+            key=lambda name: (name.frequency > 0, not name.is_alias, name.frequency),
+            default=None,
+        )
 
     def measure_completions(self, key: str) -> Extensions:
         """Measure the longer names that begin or end with `key`."""

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from dewcode.matching.colorants import resolve_colorants
+from dewcode.matching.cropped_lists import count_cut_lines, lacks_active_ingredients
 from dewcode.matching.entries import LabelEntry
 from dewcode.matching.grouping import group_segments
 from dewcode.matching.keywords import Role
@@ -38,6 +39,8 @@ class Reading:
     # The key of the whole text, also outside the list.
     key: str
     has_heading: bool
+    cut_line_count: int
+    lacks_active_ingredients: bool
 
     @property
     def ingredient_ids(self) -> set[str]:
@@ -52,12 +55,19 @@ def read_label(
     segments = mark_prose(label, segments)
     segments = group_segments(label, segments, name_index)
     runs = split_runs(label, segments, name_index)
-    entries = [
-        entry
-        for segment, may_contain in locate_list(label, runs, is_continuation=is_continuation)
-        for entry in _create_entries(label, segment, may_contain=may_contain)
-    ]
-    return Reading(entries, label.key, any(segment.role is Role.HEADING for segment in segments))
+    located_segments = locate_list(label, runs, is_continuation=is_continuation)
+    list_segments = [segment for segment, _ in located_segments]
+    return Reading(
+        entries=[
+            entry
+            for segment, may_contain in located_segments
+            for entry in _create_entries(label, segment, may_contain=may_contain)
+        ],
+        key=label.key,
+        has_heading=any(segment.role is Role.HEADING for segment in segments),
+        cut_line_count=count_cut_lines(label, list_segments),
+        lacks_active_ingredients=lacks_active_ingredients(label, segments, list_segments),
+    )
 
 
 def _create_entries(label: LabelText, segment: Segment, *, may_contain: bool) -> list[ReadEntry]:

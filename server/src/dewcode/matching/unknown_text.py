@@ -14,6 +14,7 @@ MAX_COMPOUND_ENTRY_LENGTH = 200
 AVERAGE_ENTRY_LENGTH = 18
 # Between the printed length of a Korean name and that of a Latin one.
 AVERAGE_UNREADABLE_ENTRY_LENGTH = 10
+UNREAD_TEXT = "…"
 UNREADABLE_RUN = re.compile(f"{UNREADABLE_CHARACTER}+")
 # Text without this, such as "12 M" or a batch code, cannot be a name.
 NAME_EVIDENCE = re.compile(
@@ -39,7 +40,7 @@ def split_unknown_text(label: LabelText, segment: Segment) -> list[str]:
 
 
 def replace_unreadable(text: str) -> str:
-    return UNREADABLE_RUN.sub("…", text)
+    return UNREADABLE_RUN.sub(UNREAD_TEXT, text)
 
 
 def _estimate_entry_count(label: LabelText, segment: Segment) -> int:
