@@ -96,3 +96,9 @@ def test_unrecognized_entry_names_only_a_plausible_ingredient(matcher, printed_n
     _, entry = matcher.match_typed_text(f"Aqua, {printed_name}")
 
     assert (entry.ingredient_id, entry.closest_ingredient_id) == (None, expected_id)
+
+
+def test_free_from_claim_inside_a_list_is_not_a_possible_match(matcher):
+    *_, entry = matcher.match_typed_text("Aqua, Glycerin, Fragrance free")
+
+    assert (entry.ingredient_id, entry.closest_ingredient_id) == (None, None)

@@ -4,9 +4,10 @@ import math
 
 from rapidfuzz import fuzz
 
+from dewcode.matching.keywords import KEYWORDS, Role
 from dewcode.matching.name_index import NameIndex
 from dewcode.matching.names import Name
-from dewcode.matching.normalization import measure_key
+from dewcode.matching.normalization import build_key, measure_key
 
 CANDIDATE_COUNT = 40
 MIN_KEY_LENGTH = 5
@@ -17,11 +18,14 @@ MIN_STEM_SCORE = 70
 FREQUENCY_WEIGHT = 2.5
 # Text that begins or ends more names than this, such as "Sodium", points to none of them.
 MAX_COMPLETION_COUNT = 100
+# "Fragrance-free" names an ingredient, but must not raise its alerts.
+NEGATION_SUFFIX_KEYS = tuple(build_key(suffix) for suffix in KEYWORDS[Role.NEGATION_SUFFIX])
 
 
 def find_closest_ingredient_id(key: str, name_index: NameIndex) -> str | None:
     if (
         measure_key(key) < MIN_KEY_LENGTH
+        or key.endswith(NEGATION_SUFFIX_KEYS)
         or name_index.measure_completions(key).name_count > MAX_COMPLETION_COUNT
     ):
         return None

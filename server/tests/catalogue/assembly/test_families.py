@@ -8,7 +8,12 @@ MEMBERS = {
     "retinoids": ["Retinal", "Adapalene"],
     "sulfates": ["Sodium Laureth Sulfate", "Sodium Coco-Sulfate", "Sodium C12-15 Pareth Sulfate"],
     "silicones": ["Dimethiconol", "Cyclopentasiloxane", "Trimethylsiloxysilicate"],
-    "drying-alcohols": ["Ethanol", "SD Alcohol 40-A", "Isopropyl Alcohol"],
+    "drying-alcohols": [
+        "Ethanol",
+        "SD Alcohol 40-A",
+        "Alcohol Denat. SD Alcohol 1",
+        "Isopropyl Alcohol",
+    ],
     "lanolin": ["Lanolin Alcohol", "Laneth-16", "Isopropyl Lanolate"],
 }
 NON_MEMBERS = {
