@@ -33,9 +33,17 @@ def test_touching_cores_give_separate_lines():
 
 
 def test_coarse_map_supplies_only_the_lines_that_the_fine_map_lacks():
-    probability_map = fill_missed_cores(draw_cores([40]), draw_cores([43, 80]), CORE_THICKNESS)
+    probability_map = fill_missed_cores(draw_cores([40]), draw_cores([43, 80]))
 
     assert trace_centre_ys(probability_map) == {40, 80}
+
+
+def test_paragraph_patch_in_the_coarse_map_adds_no_line():
+    paragraph_patch = draw_cores(list(range(40, 72)))
+
+    probability_map = fill_missed_cores(draw_cores([40, 72]), paragraph_patch)
+
+    assert trace_centre_ys(probability_map) == {40, 72}
 
 
 def test_flattening_makes_curved_lines_level():

@@ -78,8 +78,16 @@ def test_exif_orientation_is_applied(orientation):
     assert decoded_image.tobytes() == ImageOps.exif_transpose(image).tobytes()
 
 
-def test_large_photo_is_reduced():
-    photo = encode_image(Image.new("L", (2 * MAX_DECODED_SIDE, 200)))
+@pytest.mark.parametrize("image_format", PHOTO_FORMATS)
+def test_damaged_exif_is_ignored(image_format):
+    photo = encode_image(Image.new("RGB", (3, 2)), image_format, exif=b"Exif\0\0not a TIFF header")
+
+    assert decode_photo(photo).size == (3, 2)
+
+
+@pytest.mark.parametrize("mode", ["L", "I;16", "P", "RGBA"])
+def test_large_photo_is_reduced(mode):
+    photo = encode_image(Image.new(mode, (2 * MAX_DECODED_SIDE, 200)))
 
     assert decode_photo(photo).size == (MAX_DECODED_SIDE, 100)
 

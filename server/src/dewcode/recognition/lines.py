@@ -59,12 +59,22 @@ def trace_lines(probability_map: MatLike, image_shape: tuple[int, ...]) -> list[
     return [TextLine(line.xs * scale_x, line.ys * scale_y, line.height * scale_y) for line in lines]
 
 
-def fill_missed_cores(fine_map: MatLike, coarse_map: MatLike, core_thickness: int) -> MatLike:
-    """Use `coarse_map` wherever `fine_map` has no line: the network misses whole patches."""
-    line_height = round(core_thickness * (1 + CORE_EXPANSION_RATIO))
-    kernel = np.ones((line_height, core_thickness), np.uint8)
-    has_line = cv2.dilate(fine_map, kernel) > CORE_THRESHOLD
-    return np.where(has_line, fine_map, cv2.resize(coarse_map, fine_map.shape[::-1]))
+def fill_missed_cores(fine_map: MatLike, coarse_map: MatLike) -> MatLike:
+    """Use `coarse_map` wherever `fine_map` has no line: the network can miss whole patches."""
+    is_core = fine_map > CORE_THRESHOLD
+    thickness = max(1, np.count_nonzero(is_core) // max(1, _count_runs(is_core).sum()))
+    line_height = round(thickness * (1 + CORE_EXPANSION_RATIO))
+    has_line = cv2.dilate(fine_map, np.ones((line_height, thickness), np.uint8)) > CORE_THRESHOLD
+    missed_cores = np.where(has_line, 0, cv2.resize(coarse_map, fine_map.shape[::-1]))
+    # A paragraph that the coarse map shows as one patch leaves slivers between the lines.
+    sliver_radius = thickness // 4
+    sliver_kernel = np.ones((2 * sliver_radius + 1, 1), np.uint8)
+    return cv2.max(fine_map, cv2.morphologyEx(missed_cores, cv2.MORPH_OPEN, sliver_kernel))
+
+
+def _count_runs(mask: NDArray[np.bool_]) -> NDArray[np.intp]:
+    """Return the number of vertical runs of set pixels in each column."""
+    return np.asarray(np.count_nonzero(np.diff(mask, axis=0, prepend=False) & mask, axis=0))
 
 
 def _find_cores(mask: NDArray[np.uint8]) -> Iterator[tuple[Window, NDArray[np.bool_]]]:
@@ -78,7 +88,7 @@ def _find_cores(mask: NDArray[np.uint8]) -> Iterator[tuple[Window, NDArray[np.bo
 def _separate_touching_cores(mask: NDArray[np.uint8]) -> None:
     """Clear the columns at which a core branches, so that each piece lies on one line."""
     for window, core in _find_cores(mask):
-        run_counts = np.count_nonzero(np.diff(core, axis=0, prepend=False) & core, axis=0)
+        run_counts = _count_runs(core)
         if run_counts.mean() > MAX_MEAN_RUN_COUNT:
             mask[window][core & (np.gradient(run_counts) != 0)] = 0
 

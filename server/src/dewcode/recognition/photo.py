@@ -3,6 +3,7 @@
 The API process imports this module, so it depends on neither ONNX Runtime nor OpenCV.
 """
 
+import struct
 from collections.abc import Iterator
 from contextlib import contextmanager
 from io import BytesIO
@@ -13,7 +14,8 @@ MAX_PHOTO_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 25_000_000
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
 # The app uploads 2,000 px; other clients' photos are reduced to bound the worker's memory.
-MAX_DECODED_SIDE = 3000
+MAX_DECODED_SIDE = 2400
+DAMAGED_EXIF_ERRORS = (IndexError, OSError, SyntaxError, TypeError, ValueError, struct.error)
 EXIF_TRANSPOSITIONS = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
     3: Image.Transpose.ROTATE_180,
@@ -44,10 +46,11 @@ def validate_photo(photo_bytes: bytes) -> None:
 def decode_photo(photo_bytes: bytes) -> Image.Image:
     """Return the photo as an upright RGB image with no side over MAX_DECODED_SIDE."""
     with _open_photo(photo_bytes) as image:
-        # ImageOps.exif_transpose also rewrites the metadata, which fails if a tag is damaged.
-        transposition = EXIF_TRANSPOSITIONS.get(image.getexif().get(ExifTags.Base.Orientation, 1))
-        rgb_image = _convert_to_rgb(image)
-    rgb_image.thumbnail((MAX_DECODED_SIDE, MAX_DECODED_SIDE))
+        # Pillow reduces indexed colours by dropping pixels, which breaks thin strokes.
+        reduced_image = image.convert("RGBA") if image.mode in ("1", "P") else image
+        reduced_image.thumbnail((MAX_DECODED_SIDE, MAX_DECODED_SIDE), reducing_gap=None)
+        rgb_image = _convert_to_rgb(reduced_image)
+        transposition = _read_transposition(image)
     return rgb_image if transposition is None else rgb_image.transpose(transposition)
 
 
@@ -69,6 +72,14 @@ def _open_photo(photo_bytes: bytes) -> Iterator[Image.Image]:
         raise PhotoTooLargeError(f"photo exceeds MAX_PIXEL_COUNT, {MAX_PIXEL_COUNT}") from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidPhotoError("photo is not a complete JPEG, PNG or WebP file") from error
+
+
+def _read_transposition(image: Image.Image) -> Image.Transpose | None:
+    # ImageOps.exif_transpose also rewrites the metadata, which fails if any other tag is damaged.
+    try:
+        return EXIF_TRANSPOSITIONS.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    except DAMAGED_EXIF_ERRORS:
+        return None
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:

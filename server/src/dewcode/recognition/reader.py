@@ -19,7 +19,7 @@ __all__ = ["LabelReader", "ModelNotFoundError", "load_label_reader"]
 
 DETECTION_MODEL_NAME = "PP-OCRv6_det_small.onnx"
 RECOGNITION_MODEL_NAME = "PP-OCRv6_rec_small.onnx"
-MAX_DETECTION_PIXEL_COUNT = 1_200_000
+MAX_DETECTION_PIXEL_COUNT = 1_100_000
 
 
 @dataclass(frozen=True, slots=True)
@@ -59,9 +59,7 @@ class LabelReader:
         image = region.image
         scale = reading_pass.core_thickness / region.core_thickness
         fine_map = self._detector.detect_text(image, scale, MAX_DETECTION_PIXEL_COUNT)
-        probability_map = fill_missed_cores(
-            fine_map, region.coarse_map, reading_pass.core_thickness
-        )
+        probability_map = fill_missed_cores(fine_map, region.coarse_map)
         fragments = trace_lines(probability_map, image.shape)
         if is_upside_down(self._recognizer, image, fragments):
             image = cv2.rotate(image, cv2.ROTATE_180)

@@ -49,7 +49,11 @@ class _Core:
     corners: MatLike
     angle_radians: float
     thickness: float
-    elongation: float
+    length: float
+
+    @property
+    def elongation(self) -> float:
+        return self.length / self.thickness
 
 
 def find_text_regions(detector: TextDetector, image: MatLike, pixel_count: int) -> list[TextRegion]:
@@ -69,7 +73,7 @@ def find_text_regions(detector: TextDetector, image: MatLike, pixel_count: int) 
 
 
 def _calculate_line_coverage(cores: Sequence[_Core], image_shape: tuple[int, ...]) -> float:
-    line_area = sum(core.elongation * core.thickness**2 for core in _select_long_cores(cores))
+    line_area = sum(core.length * core.thickness for core in _select_long_cores(cores))
     return line_area / math.prod(image_shape[:2])
 
 
@@ -116,7 +120,7 @@ def _measure_core(contour: MatLike, pixel_size: float) -> _Core:
     # A contour runs through the centres of the outer pixels, so it is one pixel too small.
     length = math.hypot(side_x, side_y) + pixel_size
     thickness = 2 * cv2.contourArea(contour) / cv2.arcLength(contour, closed=True) + pixel_size
-    return _Core(corners, math.atan2(side_y, side_x), thickness, length / thickness)
+    return _Core(corners, math.atan2(side_y, side_x), thickness, length)
 
 
 def _select_long_cores(cores: Sequence[_Core]) -> list[_Core]:
@@ -135,7 +139,7 @@ def _extract_region(image: MatLike, probability_map: MatLike, cores: Sequence[_C
         np.quantile(
             [core.thickness for core in long_cores],
             SMALL_PRINT_QUANTILE,
-            weights=[core.elongation for core in long_cores],
+            weights=[core.length for core in long_cores],
             method="inverted_cdf",
         )
     )
