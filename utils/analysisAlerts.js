@@ -1,5 +1,6 @@
 import { ALERT_KINDS } from './alertKinds';
 import { isProhibited } from './ingredientRatings';
+import { listReadEntries } from './unreadEntries';
 
 /**
  * Returns `{ alert, icon, entries }` for each kind of alert that is raised, most serious first.
@@ -19,7 +20,7 @@ export function listProhibitedEntries(analysis) {
 }
 
 export function listUnrecognizedEntries(analysis) {
-  return analysis.ingredients.filter((entry) => !entry.matched);
+  return listReadEntries(analysis).filter((entry) => !entry.matched);
 }
 
 /** Tells whether `entry` is unrecognized and its closest name would raise an alert. */

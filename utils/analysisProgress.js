@@ -1,4 +1,5 @@
 import { isRunning } from './analysisStatus';
+import { listReadEntries } from './unreadEntries';
 import { t } from '../i18n';
 
 const STEP_NAMES = ['reading', 'matching', 'scoring', 'alerting'];
@@ -58,7 +59,7 @@ function getStepOutcome(analysis, stepName) {
     return t('scan.progress.photoDeleted');
   }
   if (stepName === 'matching') {
-    return t('scan.progress.foundCount', { count: analysis.ingredients.length });
+    return t('scan.progress.foundCount', { count: listReadEntries(analysis).length });
   }
   return t('scan.progress.states.done');
 }

@@ -1,5 +1,6 @@
 import { ALERT_KINDS } from './alertKinds';
 import { isFlagged, listProhibitedEntries } from './analysisAlerts';
+import { isListIncomplete } from './unreadEntries';
 
 /**
  * @typedef {import('../services/api/schema').AnalysisRead} Analysis
@@ -61,7 +62,7 @@ function getPresence(analysis, ingredientId) {
   ) {
     return 'possible';
   }
-  return analysis.partlyRead ? 'unknown' : 'absent';
+  return isListIncomplete(analysis) ? 'unknown' : 'absent';
 }
 
 function findEntry(analysis, ingredientId) {

@@ -3,6 +3,7 @@ import { groupAlerts, listPossibleMatches, listProhibitedEntries } from './analy
 import { listMatchingBlacklistEntries } from './ingredientRatings';
 import { getScoreAppearance } from './scoreBands';
 import { joinDetails, joinPhrases, joinSentences, truncateName } from './textFormat';
+import { UNREAD_RAW_TEXT } from './unreadEntries';
 import { t } from '../i18n';
 
 /** Returns the one-line reason why `entry` raises `alert`. */
@@ -27,6 +28,11 @@ function getIngredientReason(alert, ingredient, blacklist) {
 
 export function describeIngredient(ingredient) {
   return joinDetails([ingredient.commonName, ingredient.function]);
+}
+
+/** Quotes the text behind an entry. One that the user added for an unread name has none. */
+export function describeRawText(text) {
+  return text === UNREAD_RAW_TEXT ? t('result.addedByUser') : t('result.readAs', { text });
 }
 
 export function describeProhibition(ingredient) {

@@ -3,6 +3,7 @@ import { useBlacklist } from '../../hooks/blacklist';
 import { useIsAwaitingAlerts } from '../../hooks/staleAlerts';
 import { t } from '../../i18n';
 import { describeAlertReason, describeProhibition } from '../../utils/resultDescriptions';
+import { isListIncomplete } from '../../utils/unreadEntries';
 import { Notice } from '../Notice';
 import { NoAlertsCard } from '../result/NoAlertsCard';
 import { StatusCard } from '../result/StatusCard';
@@ -13,7 +14,7 @@ export function AlertSections({ analyses, prohibitedRows, alertGroups }) {
   const isAwaitingAlerts = useIsAwaitingAlerts(analyses);
   const hasProhibited = prohibitedRows.length > 0;
   const hasAlerts = alertGroups.length > 0;
-  const mayLackAlerts = isAwaitingAlerts || analyses.some(({ partlyRead }) => partlyRead);
+  const mayLackAlerts = isAwaitingAlerts || analyses.some(isListIncomplete);
   return (
     <>
       {isAwaitingAlerts && <Notice icon="sync-outline" message={t('compare.staleAlerts')} />}

@@ -10,6 +10,7 @@ import { compareAnalyses } from '../../utils/comparison';
 import { RISK_TONES } from '../../utils/ingredientRatings';
 import { describeIngredient } from '../../utils/resultDescriptions';
 import { colors, spacing } from '../../utils/theme';
+import { isListIncomplete } from '../../utils/unreadEntries';
 import { RowGroup } from '../Card';
 import { DisclaimerFooter } from '../DisclaimerFooter';
 import { Notice } from '../Notice';
@@ -49,8 +50,8 @@ export function ComparisonList({ analyses, refreshControl }) {
 }
 
 function ComparisonSummary({ analyses, prohibitedRows, alertGroups, flaggedRows }) {
-  const partlyReadLetters = t('compare.productLetters').filter(
-    (_letter, index) => analyses[index].partlyRead,
+  const partlyReadLetters = t('compare.productLetters').filter((_letter, index) =>
+    isListIncomplete(analyses[index]),
   );
   const warningRows = [...alertGroups.flatMap(({ rows }) => rows), ...flaggedRows];
   return (

@@ -7,6 +7,7 @@ import { useCorrectAnalysis } from '../../hooks/corrections';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { t } from '../../i18n';
+import { describeRawText } from '../../utils/resultDescriptions';
 import { spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { TextButton } from '../TextButton';
@@ -19,7 +20,7 @@ export function FixEntriesSheet({ analysis, entries, onClose }) {
   const entry = entries[entryIndex];
   // After a fast reply, the second press of a double tap would otherwise correct the next entry.
   const isEntryChanging = useDebouncedValue(entryIndex) !== entryIndex;
-  const overline = t('result.readAs', { text: entry.rawText });
+  const overline = describeRawText(entry.rawText);
   useAnnouncement(overline);
 
   function showNextEntry() {

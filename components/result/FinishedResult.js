@@ -43,6 +43,7 @@ export function FinishedResult({ analysisQuery }) {
           analysis={analysis}
           hasRefetchFailed={analysisQuery.isError}
           onCorrectEntries={setEntriesToCorrect}
+          onAddIngredient={() => setIsAddingIngredient(true)}
         />
         <ScoreGauge analysis={analysis} />
         <ScoreBreakdown analysis={analysis} />

@@ -7,6 +7,7 @@ import { useScrollProps } from '../../contexts/ScreenInsetsContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { listEntryFilters } from '../../utils/entryFilters';
 import { spacing } from '../../utils/theme';
+import { listUnreadEntries } from '../../utils/unreadEntries';
 
 const INITIAL_ROW_COUNT = 15;
 // Leaves the heading and the filters visible above the first row.
@@ -71,7 +72,11 @@ export function IngredientList({
         </View>
       }
       ListFooterComponent={
-        <IngredientListFooter isOffline={isOffline} onAddIngredient={onAddIngredient} />
+        <IngredientListFooter
+          unreadCount={listUnreadEntries(analysis).length}
+          isOffline={isOffline}
+          onAddIngredient={onAddIngredient}
+        />
       }
     />
   );

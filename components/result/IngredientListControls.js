@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { colors, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
+import { Divider } from '../Card';
 import { Chip } from '../Chip';
 import { DisclaimerFooter } from '../DisclaimerFooter';
 import { Icon } from '../Icon';
@@ -53,10 +54,22 @@ export function IngredientListControls({
   );
 }
 
-export function IngredientListFooter({ isOffline, onAddIngredient }) {
+export function IngredientListFooter({ unreadCount, isOffline, onAddIngredient }) {
   return (
     <View style={styles.footer}>
       <RowGroupItem isLast>
+        {unreadCount > 0 && (
+          <>
+            <ListRow
+              accessible
+              icon="eye-off-outline"
+              tone="warning"
+              title={t('result.unread.title')}
+              subtitle={`${t('result.unread.count', { count: unreadCount })} ${t('result.unread.hint')}`}
+            />
+            <Divider />
+          </>
+        )}
         <ListRow
           leading={<Icon name="add-circle-outline" size={22} color={colors.primaryText} />}
           title={t('result.list.add')}

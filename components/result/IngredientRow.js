@@ -7,7 +7,7 @@ import { useIsWindowNarrow } from '../../hooks/windowLayout';
 import { t } from '../../i18n';
 import { RISK_TONES } from '../../utils/ingredientRatings';
 import { openIngredientCard } from '../../utils/navigation';
-import { describeIngredient } from '../../utils/resultDescriptions';
+import { describeIngredient, describeRawText } from '../../utils/resultDescriptions';
 import { NAME_LINE_LIMIT } from '../../utils/textFormat';
 import { colors } from '../../utils/theme';
 import { ListRow } from '../ListRow';
@@ -66,7 +66,7 @@ function CorrectableRow({ entry: { matched, ingredient, rawText: text }, onPress
       title={matched ? ingredient.inciName : t('result.quotedText', { text })}
       titleColor={!matched && colors.textSecondary}
       titleLineLimit={NAME_LINE_LIMIT}
-      subtitle={matched ? t('result.readAs', { text }) : t('result.list.unrecognized')}
+      subtitle={matched ? describeRawText(text) : t('result.list.unrecognized')}
       badge={onPress && <ActionLabel label={t(matched ? 'result.list.change' : 'result.fix')} />}
       hasChevron={false}
       accessible

@@ -8,14 +8,28 @@ import { spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 
-export function PartlyReadCard({ inputKind, unrecognizedCount: count, onFix }) {
+export function PartlyReadCard({
+  inputKind,
+  unrecognizedCount,
+  unreadCount,
+  onFix,
+  onAddIngredient,
+}) {
   const isOffline = useIsOffline();
   const { takePhoto, isDisabled } = useStartScan();
+  const message =
+    unreadCount > 0
+      ? `${t('result.unread.count', { count: unreadCount })} ${t('result.unread.consequence')}`
+      : t('result.partlyRead.message', { count: unrecognizedCount });
+  const correction =
+    unrecognizedCount > 0
+      ? { label: t('result.unchecked.fix', { count: unrecognizedCount }), onPress: onFix }
+      : { label: t('result.list.add'), onPress: onAddIngredient };
   return (
     <StatusCard tone="warning" icon="eye-off-outline" title={t('result.partlyRead.title')}>
       <View style={styles.body}>
-        <AppText>{t('result.partlyRead.message', { count })}</AppText>
-        <Button label={t('result.unchecked.fix', { count })} disabled={isOffline} onPress={onFix} />
+        <AppText>{message}</AppText>
+        <Button {...correction} disabled={isOffline} />
         <Button
           variant="secondary"
           icon="camera-outline"

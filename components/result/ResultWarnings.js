@@ -12,20 +12,27 @@ import {
   listProhibitedEntries,
   listUnrecognizedEntries,
 } from '../../utils/analysisAlerts';
+import { listUnreadEntries } from '../../utils/unreadEntries';
 import { TextButton } from '../TextButton';
 
 /** Everything that must be read before the score. */
-export function ResultWarnings({ analysis, hasRefetchFailed, onCorrectEntries }) {
+export function ResultWarnings({ analysis, hasRefetchFailed, onCorrectEntries, onAddIngredient }) {
   const isOffline = useIsOffline();
   const isAwaitingAlerts = useIsAwaitingAlerts([analysis]);
   const prohibitedEntries = listProhibitedEntries(analysis);
   const unrecognizedEntries = listUnrecognizedEntries(analysis);
+  const unreadCount = listUnreadEntries(analysis).length;
   const groups = groupAlerts(analysis);
   const possibleMatches = listPossibleMatches(analysis);
   const hasAlerts = groups.length > 0 || possibleMatches.length > 0;
   const fixEntries = () => onCorrectEntries(unrecognizedEntries);
   const uncheckedNote = unrecognizedEntries.length > 0 && !analysis.partlyRead && (
     <UncheckedNote count={unrecognizedEntries.length} disabled={isOffline} onFix={fixEntries} />
+  );
+  const unreadNote = unreadCount > 0 && !analysis.partlyRead && (
+    <StatusNote
+      message={`${t('result.unread.title')}. ${t('result.unread.count', { count: unreadCount })}`}
+    />
   );
 
   return (
@@ -39,18 +46,22 @@ export function ResultWarnings({ analysis, hasRefetchFailed, onCorrectEntries })
           onCorrectEntries={onCorrectEntries}
         >
           {uncheckedNote}
+          {unreadNote}
         </AlertsBanner>
       )}
       {analysis.partlyRead && (
         <PartlyReadCard
           inputKind={analysis.inputKind}
           unrecognizedCount={unrecognizedEntries.length}
+          unreadCount={unreadCount}
           onFix={fixEntries}
+          onAddIngredient={onAddIngredient}
         />
       )}
       {!hasAlerts && !isAwaitingAlerts && !analysis.partlyRead && (
         <NoAlertsCard hasProhibitedNotice={prohibitedEntries.length > 0}>
           {uncheckedNote}
+          {unreadNote}
         </NoAlertsCard>
       )}
     </>

@@ -7,6 +7,7 @@ export const UNRECOGNIZED_ENTRY = {
 };
 export const MISREAD_RETINOL_ENTRY = { rawText: 'Ret1no', closestIngredientId: 'retinol' };
 export const NON_INGREDIENT_ENTRY = { rawText: 'Made in France' };
+export const UNREAD_ENTRY = { rawText: '…' };
 export const WRONG_MATCH_ENTRY = { rawText: 'Methyl', ingredientId: 'methylparaben' };
 
 export const NIGHT_CREAM_SCENARIO = {

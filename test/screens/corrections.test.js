@@ -4,6 +4,7 @@ import {
   createResultOptions,
   MISREAD_RETINOL_ENTRY,
   NON_INGREDIENT_ENTRY,
+  UNREAD_ENTRY,
   UNRECOGNIZED_ENTRY,
   WRONG_MATCH_ENTRY,
 } from '../fake-server/resultScenarios';
@@ -192,4 +193,22 @@ test('keeps a correction in the offline copy of History', async () => {
   await relaunchApp(device, options.initialUrl);
 
   expect(screen.getByText('Pregnancy: Retinol')).toBeVisible();
+});
+
+test('shows unread entries as one row, and offers to fix only the text that was read', async () => {
+  await renderApp(createOptions(UNREAD_ENTRY, UNRECOGNIZED_ENTRY, UNREAD_ENTRY));
+
+  expect(screen.getByText("Part of the list wasn't read")).toBeVisible();
+  expect(screen.queryByText('“…”')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Fix 1 entry' })).toBeVisible();
+});
+
+test('replaces an unread entry with an added ingredient', async () => {
+  const { server } = await renderApp(createOptions(UNREAD_ENTRY));
+  await pressControl('Add a missing ingredient');
+  await searchIngredients('retinol');
+
+  await pressControl('Retinol');
+
+  expect(listStoredIngredientIds(server)).toEqual(['aqua', 'glycerin', 'squalane', 'retinol']);
 });

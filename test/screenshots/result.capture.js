@@ -5,6 +5,7 @@ import {
   MISREAD_RETINOL_ENTRY,
   NIGHT_CREAM_SCENARIO,
   NON_INGREDIENT_ENTRY,
+  UNREAD_ENTRY,
   UNRECOGNIZED_ENTRY,
   WRONG_MATCH_ENTRY,
 } from '../fake-server/resultScenarios';
@@ -25,6 +26,7 @@ const PARTLY_READ_SCENARIO = {
   productName: '',
   entries: ['aqua', 'linalool', UNRECOGNIZED_ENTRY, NON_INGREDIENT_ENTRY],
 };
+const UNREAD_SCENARIO = { entries: ['aqua', 'glycerin', ...Array(6).fill(UNREAD_ENTRY)] };
 const LONG_NAMES_SCENARIO = {
   productName: 'Overnight barrier repair cream with ceramides for very dry skin, travel size 5ml',
   entries: [{ ingredientId: 'long-name', mayContain: true }, 'methylisothiazolinone'],
@@ -64,6 +66,13 @@ captureResult('result-list-end', NIGHT_CREAM_SCENARIO, 'personal reference only'
 captureResult('result-flagged', NIGHT_CREAM_SCENARIO, 'Comedogenic 5/5', ['Flagged']);
 captureResult('result-no-alerts', GENTLE_SCENARIO, 'No alerts in what we read');
 captureResult('result-no-checks', {}, 'Personal alerts are off');
+captureResult('result-unread', UNREAD_SCENARIO, 'We could only read part');
+captureResult('result-unread-list', UNREAD_SCENARIO, "Part of the list wasn't read");
+captureResult(
+  'result-one-unread',
+  { ...GENTLE_SCENARIO, entries: [...GENTLE_SCENARIO.entries, UNREAD_ENTRY] },
+  'No alerts in what we read',
+);
 captureResult('result-poor', POOR_SCENARIO, 'General score');
 captureResult('result-expanded-alert', POOR_SCENARIO, '1 alert for you', ['Sensitive skin:']);
 captureResult(

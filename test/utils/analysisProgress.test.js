@@ -1,4 +1,5 @@
 import { listSteps } from '../../utils/analysisProgress';
+import { UNREAD_ENTRY } from '../fake-server/resultScenarios';
 
 test.each([
   ['queued', 0, ['waiting', 'waiting', 'waiting', 'waiting']],
@@ -17,4 +18,17 @@ test('mentions no label or photo for typed input', () => {
   const [readingStep] = listSteps({ status: 'matching', stage: 1, inputKind: 'text' });
 
   expect(readingStep).toEqual({ title: 'Reading list', state: 'done', caption: 'Done' });
+});
+
+test('does not count unread entries as found', () => {
+  const ingredients = [{ matched: true, rawText: 'Aqua' }, UNREAD_ENTRY];
+
+  const [, matchingStep] = listSteps({
+    status: 'scoring',
+    stage: 2,
+    inputKind: 'photo',
+    ingredients,
+  });
+
+  expect(matchingStep.caption).toBe('1 found');
 });

@@ -1,5 +1,6 @@
 import { compareAnalyses } from '../../utils/comparison';
 import { createAnalysis, createUserState } from '../fake-server/builders';
+import { UNREAD_ENTRY } from '../fake-server/resultScenarios';
 import { serializeAnalysis } from '../fake-server/serializers';
 
 const PLAIN_ENTRIES = ['aqua', 'glycerin', 'squalane'];
@@ -77,6 +78,12 @@ test('applies "may contain" only to the product that prints it', () => {
 
 test('never marks an ingredient as absent from a partly read product', () => {
   const { flaggedRows } = compareEntryLists(['retinol'], ['aqua', { rawText: 'Xq zv' }]);
+
+  expect(summarizeRows(flaggedRows)).toEqual([['retinol', 'listed', 'unknown']]);
+});
+
+test('never marks an ingredient as absent from a product with an unread name', () => {
+  const { flaggedRows } = compareEntryLists(['retinol'], [...PLAIN_ENTRIES, UNREAD_ENTRY]);
 
   expect(summarizeRows(flaggedRows)).toEqual([['retinol', 'listed', 'unknown']]);
 });
