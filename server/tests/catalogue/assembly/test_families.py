@@ -15,6 +15,10 @@ MEMBERS = {
         "Isopropyl Alcohol",
     ],
     "lanolin": ["Lanolin Alcohol", "Laneth-16", "Isopropyl Lanolate"],
+    "tree-nuts": ["Prunus Amygdalus Dulcis Oil", "Ethyl Macadamiate", "Juglans Regia Shell Powder"],
+    "peanut": ["Arachis Hypogaea Oil", "Hydrogenated Peanut Oil"],
+    "soy": ["Glycine Soja Oil", "Hydrolyzed Soy Protein"],
+    "wheat": ["Triticum Vulgare Germ Oil", "Hydrolyzed Wheat Protein"],
 }
 NON_MEMBERS = {
     "fragrance-allergens": ["BHT", "Isopropyl Myristate", "HC Blue No. 11", "Rosa Moschata Oil"],
@@ -23,6 +27,10 @@ NON_MEMBERS = {
     "silicones": ["Silica", "Magnesium Aluminum Silicate"],
     "drying-alcohols": ["Cetearyl Alcohol", "Benzyl Alcohol", "Lanolin Alcohol"],
     "lanolin": ["Silanetriol", "Citrullus Lanatus Seed Oil"],
+    "tree-nuts": ["Hamamelis Virginiana Water", "Myristica Fragrans Kernel Oil"],
+    "peanut": ["Arachidyl Alcohol"],
+    "soy": ["Glycine"],
+    "wheat": ["Polygonum Fagopyrum Seed Extract"],
 }
 
 
@@ -30,7 +38,7 @@ def list_cases(names_by_family):
     return [(family_id, name) for family_id, names in names_by_family.items() for name in names]
 
 
-def test_catalogue_has_the_nine_families(catalogue):
+def test_catalogue_lists_its_families_alphabetically(catalogue):
     assert [family.id for family in catalogue.families] == sorted(MEMBERS)
 
 
