@@ -15,7 +15,10 @@ export function listBlacklistSuggestions({ searchText, ingredients, families }) 
   const relatedFamilies = families.filter(
     (family) => !isNameMatch(family) && ingredients[0]?.familyIds.includes(family.id),
   );
-  const ingredientTargets = ingredients.map((ingredient) => ({ ingredient }));
+  // Choosing the single ingredient "Lanolin" in place of its family would miss the other members.
+  const ingredientTargets = ingredients
+    .filter(({ inciName }) => !families.some(({ name }) => name === inciName))
+    .map((ingredient) => ({ ingredient }));
   return [
     ...families.filter(isNameMatch).map((family) => ({ family })),
     ...ingredientTargets.slice(0, 1),

@@ -30,3 +30,15 @@ test('distinguishes an ingredient from a family with the same id', () => {
 
   expect(findEntry(entries, { ingredient: { id: 'lanolin' } })).toBeUndefined();
 });
+
+test('suggests only the family when an ingredient has the same name', () => {
+  const ingredients = [{ id: 'lanolin', inciName: 'Lanolin', familyIds: ['lanolin'] }];
+
+  const targets = listBlacklistSuggestions({
+    searchText: 'lanolin',
+    ingredients,
+    families: FAMILIES,
+  });
+
+  expect(targets).toEqual([{ family: expect.objectContaining({ id: 'lanolin' }) }]);
+});
