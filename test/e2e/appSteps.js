@@ -1,6 +1,6 @@
+import { getButton } from '../browser/controls';
 import { API_URL, getSampleLabelPath } from '../browser/environment';
 import { choosePhoto } from '../browser/photoSteps';
-import { getButton } from '../screenshots/scanSteps';
 
 export { getButton };
 

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { getButton, getIngredientRow } from './appSteps';
 import { test } from './fixtures';
+import { swipeRowLeft } from '../browser/controls';
 import { API_URL } from '../browser/environment';
-import { swipeRowLeft } from '../screenshots/swipeRow';
 
 function getScanRows(page) {
   return page.getByRole('button', { name: /Score \d+/ });

@@ -1,5 +1,5 @@
 import { captureState } from './captureState';
-import { swipeRowLeft } from './swipeRow';
+import { swipeRowLeft } from '../browser/controls';
 
 const ENTRIES = [
   { ingredientId: 'parfum' },

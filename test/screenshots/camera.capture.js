@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { captureState } from './captureState';
-import { BOTTLE_IMAGE_PATH, getButton } from './scanSteps';
+import { BOTTLE_IMAGE_PATH } from './scanSteps';
+import { getButton } from '../browser/controls';
 
 const CAMERA_OPTIONS = { initialUrl: '/scan/camera' };
 

@@ -1,15 +1,7 @@
 import { captureState } from './captureState';
-import { getButton, importPhoto } from './scanSteps';
-
-/** `from` and `to` are `[x, y]` as fractions of the displayed photo. */
-async function dragOverPhoto(page, from, to) {
-  const box = await page.getByRole('img', { name: 'Your photo of the label' }).boundingBox();
-  const toPagePoint = ([x, y]) => [box.x + x * box.width, box.y + y * box.height];
-  await page.mouse.move(...toPagePoint(from));
-  await page.mouse.down();
-  await page.mouse.move(...toPagePoint(to), { steps: 12 });
-  await page.mouse.up();
-}
+import { importPhoto } from './scanSteps';
+import { getButton } from '../browser/controls';
+import { dragOverPhoto } from '../browser/photoSteps';
 
 async function cropToList(page) {
   await dragOverPhoto(page, [0, 0], [0.22, 0.3]);

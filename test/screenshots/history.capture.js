@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { captureState } from './captureState';
-import { swipeRowLeft } from './swipeRow';
+import { swipeRowLeft } from '../browser/controls';
 import { createAnalysis, createEntitlement } from '../fake-server/builders';
 import { createNumberedAnalyses } from '../support/historyBuilders';
 

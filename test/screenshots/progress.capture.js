@@ -1,5 +1,6 @@
 import { captureState } from './captureState';
-import { getButton, importPhoto } from './scanSteps';
+import { importPhoto } from './scanSteps';
+import { getButton } from '../browser/controls';
 import { createAnalysis } from '../fake-server/builders';
 
 const LONG_INCI_NAME =

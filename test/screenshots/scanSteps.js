@@ -1,13 +1,10 @@
 import path from 'node:path';
 
+import { getButton } from '../browser/controls';
+import { choosePhoto } from '../browser/photoSteps';
+
 export const BOTTLE_IMAGE_PATH = path.join(__dirname, 'bottle.svg');
 
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last();
-}
-
-export async function importPhoto(page, buttonName = 'Import from album') {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
-  await (await fileChooser).setFiles(BOTTLE_IMAGE_PATH);
+export function importPhoto(page, buttonName = 'Import from album') {
+  return choosePhoto(page, getButton(page, buttonName), BOTTLE_IMAGE_PATH);
 }

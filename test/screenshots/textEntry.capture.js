@@ -1,5 +1,5 @@
 import { captureState } from './captureState';
-import { getButton } from './scanSteps';
+import { getButton } from '../browser/controls';
 
 const LIST_TEXT =
   'Aqua, Glycerin, Isopropyl Myristate, Niacinamide, Cetearyl Alcohol, Squalane, Dimethicone, Panthenol, Retinol, Tocopherol, Parfum, Linalool. ';

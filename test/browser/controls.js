@@ -1,5 +1,9 @@
 const SWIPE_DISTANCE = 120;
 
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).last();
+}
+
 export async function swipeRowLeft(page, row) {
   await row.hover();
   const { x, y, width, height } = await row.boundingBox();
