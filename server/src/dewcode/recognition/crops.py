@@ -7,7 +7,7 @@ import numpy as np
 from cv2.typing import MatLike
 from numpy.typing import NDArray
 
-from dewcode.recognition.lines import POINT_SPACING, TextLine
+from dewcode.recognition.lines import POINT_SPACING, TextLine, select_interpolation
 from dewcode.recognition.networks import CROP_HEIGHT, FRAME_WIDTH
 from dewcode.recognition.pitch import PitchEstimator
 
@@ -47,7 +47,7 @@ def sample_crop(image: MatLike, line: TextLine, column_xs: NDArray[np.float64]) 
         image,
         sample_points[..., 0],
         sample_points[..., 1],
-        cv2.INTER_CUBIC if oversampling == 1 else cv2.INTER_LINEAR,
+        select_interpolation(line.height),
         borderMode=cv2.BORDER_REPLICATE,
     )
     return cv2.resize(band, (len(column_xs), CROP_HEIGHT), interpolation=cv2.INTER_AREA)

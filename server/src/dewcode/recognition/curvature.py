@@ -12,7 +12,7 @@ from cv2.typing import MatLike, Scalar
 from numpy.polynomial.polynomial import polyvander, polyvander2d
 from numpy.typing import NDArray
 
-from dewcode.recognition.lines import TextLine
+from dewcode.recognition.lines import TextLine, select_interpolation
 
 COLUMN_DEGREE = 4
 ROW_DEGREE = 2
@@ -41,7 +41,8 @@ def flatten_image(image: MatLike, lines: Sequence[TextLine], border_color: Scala
             for line in lines
         ]
     )
-    margin = MARGIN * float(np.median([line.height for line in lines]))
+    line_height = float(np.median([line.height for line in lines]))
+    margin = MARGIN * line_height
     rows = np.arange(min(0, int(top - margin)), max(image.shape[0], int(bottom + margin)))
     columns = np.arange(image.shape[1])
     # A polynomial diverges outside its data, so the displacement is held constant there.
@@ -51,8 +52,9 @@ def flatten_image(image: MatLike, lines: Sequence[TextLine], border_color: Scala
     )
     map_x, map_y = np.meshgrid(columns.astype(np.float32), rows.astype(np.float32))
     map_y += np.einsum("rd,cd->rc", row_terms, radius * column_terms @ coefficients)
-    # A replicated border would draw out cut letters into stripes, which detect as a barcode.
-    return cv2.remap(image, map_x, map_y, cv2.INTER_CUBIC, borderValue=border_color)
+    return cv2.remap(
+        image, map_x, map_y, select_interpolation(line_height), borderValue=border_color
+    )
 
 
 def _fit_displacement(lines: Sequence[TextLine]) -> NDArray[np.float64]:

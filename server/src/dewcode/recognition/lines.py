@@ -14,6 +14,9 @@ from numpy.typing import NDArray
 CORE_THRESHOLD = 0.3
 # PaddleOCR's "unclip ratio", which restores a line's height from its core.
 CORE_EXPANSION_RATIO = 1.7
+LINE_HEIGHT_PER_THICKNESS = 1 + CORE_EXPANSION_RATIO
+# In pixels of the photo.
+SMALL_PRINT_LINE_HEIGHT = 36
 # In pixels of the probability map.
 MIN_CORE_WIDTH = 6
 MIN_CORE_THICKNESS = 1.5
@@ -59,11 +62,16 @@ def trace_lines(probability_map: MatLike, image_shape: tuple[int, ...]) -> list[
     return [TextLine(line.xs * scale_x, line.ys * scale_y, line.height * scale_y) for line in lines]
 
 
+def select_interpolation(line_height: float) -> int:
+    """Return the faster interpolation, unless its blur would damage print of `line_height`."""
+    return cv2.INTER_CUBIC if line_height < SMALL_PRINT_LINE_HEIGHT else cv2.INTER_LINEAR
+
+
 def fill_missed_cores(fine_map: MatLike, coarse_map: MatLike) -> MatLike:
     """Use `coarse_map` wherever `fine_map` has no line: the network can miss whole patches."""
     is_core = fine_map > CORE_THRESHOLD
     thickness = max(1, np.count_nonzero(is_core) // max(1, _count_runs(is_core).sum()))
-    line_height = round(thickness * (1 + CORE_EXPANSION_RATIO))
+    line_height = round(thickness * LINE_HEIGHT_PER_THICKNESS)
     has_line = cv2.dilate(fine_map, np.ones((line_height, thickness), np.uint8)) > CORE_THRESHOLD
     missed_cores = np.where(has_line, 0, cv2.resize(coarse_map, fine_map.shape[::-1]))
     # A paragraph that the coarse map shows as one patch leaves slivers between the lines.

@@ -31,8 +31,8 @@ class ReadingPass:
     frames_per_character: float
 
 
-STANDARD_PASS = ReadingPass(coarse_pixel_count=200_000, core_thickness=8, frames_per_character=2.1)
-EXTRA_PASS = ReadingPass(coarse_pixel_count=500_000, core_thickness=12, frames_per_character=3)
+STANDARD_PASS = ReadingPass(coarse_pixel_count=200_000, core_thickness=8, frames_per_character=2)
+EXTRA_PASS = ReadingPass(coarse_pixel_count=400_000, core_thickness=11, frames_per_character=2.7)
 
 
 class LabelReader:

@@ -9,7 +9,13 @@ import numpy as np
 from cv2.typing import MatLike
 
 from dewcode.recognition.curvature import flatten_image
-from dewcode.recognition.lines import CORE_THRESHOLD, MIN_CORE_WIDTH, trace_lines
+from dewcode.recognition.lines import (
+    CORE_THRESHOLD,
+    LINE_HEIGHT_PER_THICKNESS,
+    MIN_CORE_WIDTH,
+    select_interpolation,
+    trace_lines,
+)
 from dewcode.recognition.networks import TextDetector
 
 # In pixels. No legible line fits into a narrower photo.
@@ -149,12 +155,15 @@ def _extract_region(image: MatLike, probability_map: MatLike, cores: Sequence[_C
     # The map is a fourth channel, so that it is warped exactly as the image is.
     map_channel = cv2.resize(cv2.convertScaleAbs(probability_map, alpha=255), image.shape[1::-1])
     layers = cv2.merge([image, map_channel])
+    interpolation = select_interpolation(core_thickness * LINE_HEIGHT_PER_THICKNESS)
+    # A replicated border would draw out cut letters into stripes, which suppress detection.
+    border_color = cv2.mean(image)
     layers = cv2.warpAffine(
-        layers, transform, (width, height), flags=cv2.INTER_CUBIC, borderValue=cv2.mean(image)
+        layers, transform, (width, height), flags=interpolation, borderValue=border_color
     )
     map_scale = max(probability_map.shape) / max(image.shape)
     lines = trace_lines(_extract_map(layers, map_scale), layers.shape)
-    layers = flatten_image(layers, lines, border_color=cv2.mean(image))
+    layers = flatten_image(layers, lines, border_color)
     return TextRegion(
         cv2.cvtColor(layers, cv2.COLOR_RGBA2RGB), _extract_map(layers, map_scale), core_thickness
     )

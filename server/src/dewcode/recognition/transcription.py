@@ -20,7 +20,7 @@ MIN_LINE_CONFIDENCE = 0.65
 # In points of a centre line, each of which stands for about one character.
 MIN_UNREADABLE_COUNT = 6
 # A line is read again if its measured pitch calls for a crop this much wider.
-REREAD_WIDTH_RATIO = 1.15
+REREAD_WIDTH_RATIO = 1.2
 # About 6,000 characters. It bounds the time that a page of dense text takes.
 MAX_TOTAL_CROP_WIDTH = 100_000
 
