@@ -6,6 +6,7 @@ from typing import Any, ClassVar
 
 from psycopg import Connection as DriverConnection
 from psycopg import Error as DriverError
+from pydantic_core import from_json, to_json
 from sqlalchemy import (
     URL,
     DateTime,
@@ -69,6 +70,8 @@ def connect_database(database_url: str) -> Engine:
     engine = create_engine(
         parse_database_url(database_url),
         hide_parameters=True,
+        json_serializer=to_json,
+        json_deserializer=from_json,
         pool_pre_ping=True,
         pool_size=POOL_SIZE,
         max_overflow=0,

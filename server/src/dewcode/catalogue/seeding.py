@@ -92,7 +92,6 @@ def _mark_changed_ratings(session: Session, entries: Sequence[CatalogueEntry]) -
 
 def _create_ingredient_row(entry: CatalogueEntry) -> dict[str, Any]:
     return {field.name: getattr(entry, field.name) for field in fields(entry)} | {
-        "findings": [asdict(finding) for finding in entry.findings],
         "sources": list(dict.fromkeys(finding.source.value for finding in entry.findings)),
         "prohibited_in": [jurisdiction.value for jurisdiction in entry.prohibited_in],
         "checksum": _calculate_checksum(entry),
