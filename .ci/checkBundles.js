@@ -15,7 +15,10 @@ function listBundledSources(platform) {
 for (const platform of ['ios', 'android']) {
   const sources = listBundledSources(platform);
   const devSources = sources.filter((source) => /^\/(dev|test)\//.test(source));
-  assert.ok(sources.includes('/AppRoot.js'), `the ${platform} source map does not list /AppRoot.js`);
+  assert.ok(
+    sources.includes('/AppRoot.js'),
+    `the ${platform} source map does not list /AppRoot.js`,
+  );
   assert.deepEqual(devSources, [], `the ${platform} bundle includes ${devSources.join(', ')}`);
   console.log(`${platform} bundle: ${sources.length} modules, none from dev/ or test/`);
 }

@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 
 from dewcode.analyses.jobs import delete_expired_photos, fail_timed_out_analyses
 from dewcode.analyses.models import AnalysisPhoto
-from tests.support.database import count_rows
+from tests.support.database import count_rows, wait_for_older_transactions
 
 pytestmark = pytest.mark.time_machine("2027-01-15T12:00:00Z", tick=False)
 
@@ -53,6 +53,7 @@ def test_photo_is_deleted_after_10_minutes(
 
 def test_cleanup_removes_deleted_photos_from_the_data_file(user, session_factory):
     user.run_analysis(user.submit_photo())
+    wait_for_older_transactions(session_factory)
 
     delete_expired_photos(session_factory)
 

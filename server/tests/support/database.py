@@ -1,5 +1,6 @@
 from sqlalchemy import func, select, text
 
+from dev.processes import wait_until
 from dewcode.catalogue.seeding import seed_catalogue
 from dewcode.database import SessionFactory, connect_database
 from dewcode.migration import migrate_database
@@ -28,6 +29,16 @@ def has_blocked_connection(session_factory):
     query = text(f"SELECT count(*) > 0 FROM {OTHER_CONNECTIONS} AND wait_event_type = 'Lock'")
     with session_factory.begin() as session:
         return session.scalar(query)
+
+
+def wait_for_older_transactions(session_factory):
+    """VACUUM FULL keeps a deleted row while an older transaction runs, in any database."""
+    oldest_id_query = text("SELECT pg_snapshot_xmin(pg_current_snapshot())::text::bigint")
+    with session_factory.begin() as session:
+        next_id = session.scalar(
+            text("SELECT pg_snapshot_xmax(pg_current_snapshot())::text::bigint")
+        )
+        wait_until(lambda: session.scalar(oldest_id_query) >= next_id)
 
 
 def terminate_connections(database_url):
