@@ -35,6 +35,14 @@ def test_ingredient_has_the_expected_ratings(get_entry, case):
 
 @pytest.mark.parametrize(
     ("name", "expected"),
+    [("CBD", True), ("Cannabis Sativa Leaf Extract", True), ("Hemp Seed Oil", False)],
+)
+def test_only_cannabinoid_sources_have_a_pregnancy_caution(get_entry, name, expected):
+    assert describe_ratings(get_entry(name))["pregnancyCaution"] is expected
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
     [
         ("Lilial", ("eu",)),
         ("Sodium Isobutylparaben", ("eu",)),
