@@ -59,9 +59,10 @@ KEYWORDS = {
     Role.QUALIFIER: _split_phrases(
         """organic, certified organic, bio, natural, pure, purified, deionized, distilled,
         filtered, virgin, extra virgin, cold pressed, unrefined, refined, raw, wildcrafted,
-        fair trade, vegetable, vegan, non-GMO, nano, non-nano, micronized, USP, solution,
-        anhydrous, monohydrate, dihydrate, heptahydrate, active, inactive, purpose, sunscreen,
-        acne treatment, skin protectant, antiperspirant, antidandruff, contains"""
+        fair trade, vegetable, vegan, non-GMO, nano, non-nano, micronized, encapsulated,
+        stabilized, USP, solution, anhydrous, monohydrate, dihydrate, heptahydrate, active,
+        inactive, purpose, sunscreen, acne treatment, skin protectant, antiperspirant,
+        antidandruff, contains"""
     ),
     Role.CONJUNCTION: _split_phrases("and, or, et, und"),
 }

@@ -22,8 +22,8 @@ class Boundary(IntEnum):
     BLOCK = 9
 
 
-OPENING_BRACKETS = "([{（［【〔"
-CLOSING_BRACKETS = ")]}）］】〕"
+OPENING_BRACKETS = "([{<（［【〔"
+CLOSING_BRACKETS = ")]}>）］】〕"
 BRACKET = re.compile(f"[{re.escape(OPENING_BRACKETS + CLOSING_BRACKETS)}]")
 SEPARATOR = re.compile(r"[,;，、；､•·●・･∙⋅◦▪■◆○|\t]|\s[-–—]\s")
 BLANK_LINE = re.compile(r"(\n[^\S\n]*\n)")
