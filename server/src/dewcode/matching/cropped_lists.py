@@ -2,12 +2,17 @@
 
 from itertools import pairwise
 
-from dewcode.matching.keywords import SECOND_SECTION_HEADINGS
+from dewcode.matching.keywords import SECOND_SECTION_HEADINGS, Role
 from dewcode.matching.label_text import LabelText
+from dewcode.matching.runs import ENTRY_ROLES
 from dewcode.matching.segments import Segment
 
 MIN_FRAGMENT_LINE_COUNT = 2
 MIN_BROKEN_LINE_RATIO = 0.4
+USUAL_FIRST_INGREDIENT_ID = "aqua"
+# The key length of one line: the bottom edge of a photo can leave a garbled one after the list.
+MAX_CUT_LINE_LENGTH = 60
+FULL_STOPS = frozenset(".。")
 
 
 def count_cut_lines(label: LabelText, list_segments: list[Segment]) -> int:
@@ -34,6 +39,30 @@ def count_cut_lines(label: LabelText, list_segments: list[Segment]) -> int:
     return len(line_starts) + 1 if is_cut else 0
 
 
+def lacks_list_start(segments: list[Segment], list_segments: list[Segment]) -> bool:
+    """Return whether the text begins inside the list, with neither a heading nor water."""
+    matches = [segment for segment in list_segments if segment.ingredient_id]
+    if not matches or any(segment.role is Role.HEADING for segment in segments):
+        return False
+    preceding_segments = segments[: segments.index(matches[0])]
+    return matches[0].ingredient_id != USUAL_FIRST_INGREDIENT_ID and _are_all_entries(
+        preceding_segments
+    )
+
+
+def lacks_list_end(label: LabelText, segments: list[Segment], list_segments: list[Segment]) -> bool:
+    """Return whether the text ends inside the list, after a separator or within a name."""
+    matches = [segment for segment in list_segments if segment.ingredient_id]
+    if not matches or len(label.key) - matches[-1].end > MAX_CUT_LINE_LENGTH:
+        return False
+    last_segment = list_segments[-1]
+    ends_in_fragment = not last_segment.ingredient_id and FULL_STOPS.isdisjoint(
+        label.get_punctuation(last_segment.end)
+    )
+    is_open = ends_in_fragment or label.has_separator(last_segment.end)
+    return is_open and _are_all_entries(segments[segments.index(last_segment) :])
+
+
 def lacks_active_ingredients(
     label: LabelText, segments: list[Segment], list_segments: list[Segment]
 ) -> bool:
@@ -43,6 +72,10 @@ def lacks_active_ingredients(
         for segment in segments
         if segment.name and list_segments and segment.end <= list_segments[0].start
     )
+
+
+def _are_all_entries(segments: list[Segment]) -> bool:
+    return all(segment.role in ENTRY_ROLES for segment in segments)
 
 
 def _find_line_starts(label: LabelText, segments: list[Segment]) -> set[int]:

@@ -40,11 +40,8 @@ class IngredientMatcher:
             for label, reading in zip(labels, readings, strict=True)
         ]
         reading = merge_readings(readings)
-        # Each cut line, like a missing section, hides at least one entry outside the photo.
-        hidden_count = reading.cut_line_count + reading.lacks_active_ingredients
-        return (
-            self._finish_entries(reading.entries) + [LabelEntry(UNREAD_TEXT, None)] * hidden_count
-        )
+        hidden_entries = [LabelEntry(UNREAD_TEXT, None)] * reading.hidden_entry_count
+        return self._finish_entries(reading.entries) + hidden_entries
 
     def match_typed_text(self, text: str) -> list[LabelEntry]:
         """Match a typed or pasted list, which needs no heading however short it is."""

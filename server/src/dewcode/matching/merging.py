@@ -40,6 +40,8 @@ def _merge_pair(first: Reading, second: Reading) -> Reading:
         key=first.key + second.key,
         has_heading=bool(headed_readings),
         cut_line_count=cut_line_count,
+        lacks_list_start=first.lacks_list_start and second.lacks_list_start,
+        lacks_list_end=first.lacks_list_end and second.lacks_list_end,
         lacks_active_ingredients={reading.lacks_active_ingredients for reading in headed_readings}
         == {True},
     )

@@ -3,7 +3,12 @@
 from dataclasses import dataclass
 
 from dewcode.matching.colorants import resolve_colorants
-from dewcode.matching.cropped_lists import count_cut_lines, lacks_active_ingredients
+from dewcode.matching.cropped_lists import (
+    count_cut_lines,
+    lacks_active_ingredients,
+    lacks_list_end,
+    lacks_list_start,
+)
 from dewcode.matching.entries import LabelEntry
 from dewcode.matching.grouping import group_segments
 from dewcode.matching.keywords import Role
@@ -40,11 +45,19 @@ class Reading:
     key: str
     has_heading: bool
     cut_line_count: int
+    lacks_list_start: bool
+    lacks_list_end: bool
     lacks_active_ingredients: bool
 
     @property
     def ingredient_ids(self) -> set[str]:
         return {entry.ingredient_id for entry in self.entries if entry.ingredient_id}
+
+    @property
+    def hidden_entry_count(self) -> int:
+        """Each cut line, and each missing part, hides at least one entry outside the photo."""
+        missing_parts = (self.lacks_list_start, self.lacks_list_end, self.lacks_active_ingredients)
+        return self.cut_line_count + sum(missing_parts)
 
 
 def read_label(
@@ -66,6 +79,8 @@ def read_label(
         key=label.key,
         has_heading=any(segment.role is Role.HEADING for segment in segments),
         cut_line_count=count_cut_lines(label, list_segments),
+        lacks_list_start=lacks_list_start(segments, list_segments),
+        lacks_list_end=lacks_list_end(label, segments, list_segments),
         lacks_active_ingredients=lacks_active_ingredients(label, segments, list_segments),
     )
 
