@@ -75,6 +75,14 @@ def test_small_print_under_a_large_title_is_read(read_transcript):
     assert remove_whitespace(LABEL_TEXT) in remove_whitespace(read_transcript(photo))
 
 
+def test_distant_list_that_extends_past_a_logo_is_read_whole(read_transcript):
+    small_print = draw_label(LABEL_TEXT, width=1200, font_size=16)
+    logo = draw_label("Cream", width=300, font_size=50)
+    photo = compose_photo((1500, 2000), {(150, 900): small_print, (1100, 1000): logo})
+
+    assert remove_whitespace(LABEL_TEXT) in remove_whitespace(read_transcript(photo))
+
+
 def test_columns_are_separate_blocks_from_left_to_right(read_transcript):
     left_column, right_column = (draw_label(text, width=520) for text in (DIRECTIONS, LABEL_TEXT))
     photo = compose_photo((1000, 440), {(0, 5): left_column, (460, 0): right_column})

@@ -25,9 +25,11 @@ MAX_ENLARGEMENT = 2
 # detection is repeated at a higher resolution.
 MIN_LINE_COVERAGE = 0.06
 SMALL_PRINT_PIXEL_COUNT = 900_000
-# Shares of the photo's long side. Text within a small box belongs to a distant product.
-MAX_DISTANT_TEXT_SHARE = 0.4
-CROP_MARGIN_SHARE = 0.2
+# Text within this share of the photo's area belongs to a distant product, and is magnified.
+MAX_DISTANT_AREA_SHARE = 0.4
+# Shares of the photo's long side. A thicker core may be a paragraph whose lines have merged.
+CROP_MARGIN_SHARE = 0.1
+MAX_CORE_THICKNESS_SHARE = 0.055
 # In core thicknesses. A shorter core has no reliable direction.
 MIN_ELONGATION = 5
 # Less text than this across the main direction is a batch code or a barcode, not a list.
@@ -72,23 +74,30 @@ def find_text_regions(detector: TextDetector, image: MatLike, pixel_count: int) 
     probability_map = detector.detect_text(image, MAX_ENLARGEMENT, pixel_count)
     cores = _measure_cores(probability_map, image.shape)
     if _calculate_line_coverage(cores, image.shape) < MIN_LINE_COVERAGE:
-        image = _crop_to_distant_text(image, cores)
-        probability_map = detector.detect_text(image, MAX_ENLARGEMENT, SMALL_PRINT_PIXEL_COUNT)
+        image, probability_map = _detect_small_print(detector, image)
         cores = _measure_cores(probability_map, image.shape)
     return [_extract_region(image, probability_map, group) for group in _group_by_direction(cores)]
 
 
 def _calculate_line_coverage(cores: Sequence[_Core], image_shape: tuple[int, ...]) -> float:
-    line_area = sum(core.length * core.thickness for core in _select_long_cores(cores))
-    return line_area / math.prod(image_shape[:2])
+    max_thickness = MAX_CORE_THICKNESS_SHARE * max(image_shape)
+    line_cores = [core for core in _select_long_cores(cores) if core.thickness <= max_thickness]
+    return sum(core.length * core.thickness for core in line_cores) / math.prod(image_shape[:2])
 
 
-def _crop_to_distant_text(image: MatLike, cores: Sequence[_Core]) -> MatLike:
+def _detect_small_print(detector: TextDetector, image: MatLike) -> tuple[MatLike, MatLike]:
+    """Return `image`, cropped if its text is distant, and the probability map of that image."""
+    probability_map = detector.detect_text(image, MAX_ENLARGEMENT, SMALL_PRINT_PIXEL_COUNT)
+    text_image = _crop_to_cores(image, _measure_cores(probability_map, image.shape))
+    if text_image.size > MAX_DISTANT_AREA_SHARE * image.size:
+        return image, probability_map
+    return text_image, detector.detect_text(text_image, MAX_ENLARGEMENT, SMALL_PRINT_PIXEL_COUNT)
+
+
+def _crop_to_cores(image: MatLike, cores: Sequence[_Core]) -> MatLike:
     if not cores:
         return image
     left, top, width, height = cv2.boundingRect(np.concatenate([core.corners for core in cores]))
-    if max(width, height) > MAX_DISTANT_TEXT_SHARE * max(image.shape):
-        return image
     margin = round(CROP_MARGIN_SHARE * max(image.shape))
     return image[
         max(0, top - margin) : top + height + margin, max(0, left - margin) : left + width + margin
