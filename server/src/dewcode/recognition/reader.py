@@ -8,18 +8,20 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike
 
+from dewcode.recognition.cut_blocks import mark_cut_end
 from dewcode.recognition.layout import arrange_blocks
 from dewcode.recognition.lines import fill_missed_cores, trace_lines
 from dewcode.recognition.networks import ModelNotFoundError, TextDetector, TextRecognizer
 from dewcode.recognition.photo import decode_photo
 from dewcode.recognition.regions import TextRegion, find_text_regions
-from dewcode.recognition.transcription import BLOCK_SEPARATOR, RegionTranscriber, is_upside_down
+from dewcode.recognition.transcription import RegionTranscriber, is_upside_down
 
 __all__ = ["LabelReader", "ModelNotFoundError", "load_label_reader"]
 
 DETECTION_MODEL_NAME = "PP-OCRv6_det_small.onnx"
 RECOGNITION_MODEL_NAME = "PP-OCRv6_rec_small.onnx"
 MAX_DETECTION_PIXEL_COUNT = 1_100_000
+BLOCK_SEPARATOR = "\n\n"
 
 
 @dataclass(frozen=True, slots=True)
@@ -52,20 +54,24 @@ class LabelReader:
 
     def _read_image(self, image: MatLike, reading_pass: ReadingPass) -> str:
         regions = find_text_regions(self._detector, image, reading_pass.coarse_pixel_count)
-        texts = (self._read_region(region, reading_pass) for region in regions)
+        texts = (text for region in regions for text in self._read_blocks(region, reading_pass))
         return BLOCK_SEPARATOR.join(filter(None, texts))
 
-    def _read_region(self, region: TextRegion, reading_pass: ReadingPass) -> str:
-        image = region.image
+    def _read_blocks(self, region: TextRegion, reading_pass: ReadingPass) -> list[str]:
+        image, photo_mask = region.image, region.photo_mask
         scale = reading_pass.core_thickness / region.core_thickness
         fine_map = self._detector.detect_text(image, scale, MAX_DETECTION_PIXEL_COUNT)
         probability_map = fill_missed_cores(fine_map, region.coarse_map)
         fragments = trace_lines(probability_map, image.shape)
         if is_upside_down(self._recognizer, image, fragments):
             image = cv2.rotate(image, cv2.ROTATE_180)
+            photo_mask = cv2.rotate(photo_mask, cv2.ROTATE_180)
             fragments = trace_lines(cv2.rotate(probability_map, cv2.ROTATE_180), image.shape)
         transcriber = RegionTranscriber(self._recognizer, image, reading_pass.frames_per_character)
-        return transcriber.transcribe_blocks(arrange_blocks(fragments))
+        return [
+            mark_cut_end(transcriber.transcribe_block(block), block, photo_mask)
+            for block in arrange_blocks(fragments)
+        ]
 
 
 def load_label_reader(model_directory: Path | None = None, thread_count: int = 1) -> LabelReader:

@@ -48,6 +48,8 @@ class TextRegion:
 
     image: MatLike
     coarse_map: MatLike
+    # 0 where levelling has padded `image` beyond the edge of the photo.
+    photo_mask: MatLike
     # Of the small print, in pixels of `image`.
     core_thickness: float
 
@@ -173,8 +175,12 @@ def _extract_region(image: MatLike, probability_map: MatLike, cores: Sequence[_C
     map_scale = max(probability_map.shape) / max(image.shape)
     lines = trace_lines(_extract_map(layers, map_scale), layers.shape)
     layers = flatten_image(layers, lines, border_color)
+    photo_mask = cv2.warpAffine(np.ones_like(map_channel), transform, (width, height))
     return TextRegion(
-        cv2.cvtColor(layers, cv2.COLOR_RGBA2RGB), _extract_map(layers, map_scale), core_thickness
+        image=cv2.cvtColor(layers, cv2.COLOR_RGBA2RGB),
+        coarse_map=_extract_map(layers, map_scale),
+        photo_mask=flatten_image(photo_mask, lines, border_color=0),
+        core_thickness=core_thickness,
     )
 
 

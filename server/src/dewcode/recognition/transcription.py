@@ -15,7 +15,6 @@ from dewcode.recognition.networks import CROP_HEIGHT, Character, TextRecognizer
 from dewcode.recognition.pitch import PitchEstimator
 
 UNREADABLE_CHARACTER = "\N{REPLACEMENT CHARACTER}"
-BLOCK_SEPARATOR = "\n\n"
 MIN_LINE_CONFIDENCE = 0.65
 # In points of a centre line, each of which stands for about one character.
 MIN_UNREADABLE_COUNT = 6
@@ -61,9 +60,8 @@ class RegionTranscriber:
         self._frames_per_character = frames_per_character
         self._total_crop_width = 0
 
-    def transcribe_blocks(self, blocks: Sequence[TextBlock]) -> str:
-        texts = ("\n".join(filter(None, map(self._transcribe_line, block))) for block in blocks)
-        return BLOCK_SEPARATOR.join(filter(None, texts))
+    def transcribe_block(self, block: TextBlock) -> str:
+        return "\n".join(filter(None, map(self._transcribe_line, block)))
 
     def _transcribe_line(self, line: TextLine) -> str:
         characters: list[Character] = []
