@@ -30,6 +30,10 @@ export function describeIngredient(ingredient) {
   return joinDetails([ingredient.commonName, ingredient.function]);
 }
 
+export function describeUnreadNames(count) {
+  return `${t('result.unread.count', { count })} ${t('result.unread.consequence')}`;
+}
+
 /** Quotes the text behind an entry. One that the user added for an unread name has none. */
 export function describeRawText(text) {
   return text === UNREAD_RAW_TEXT ? t('result.addedByUser') : t('result.readAs', { text });

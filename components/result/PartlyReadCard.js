@@ -4,6 +4,7 @@ import { StatusCard } from './StatusCard';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useStartScan } from '../../hooks/useStartScan';
 import { t } from '../../i18n';
+import { describeUnreadNames } from '../../utils/resultDescriptions';
 import { spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -19,7 +20,7 @@ export function PartlyReadCard({
   const { takePhoto, isDisabled } = useStartScan();
   const message =
     unreadCount > 0
-      ? `${t('result.unread.count', { count: unreadCount })} ${t('result.unread.consequence')}`
+      ? describeUnreadNames(unreadCount)
       : t('result.partlyRead.message', { count: unrecognizedCount });
   const correction =
     unrecognizedCount > 0

@@ -12,6 +12,7 @@ import {
   listProhibitedEntries,
   listUnrecognizedEntries,
 } from '../../utils/analysisAlerts';
+import { describeUnreadNames } from '../../utils/resultDescriptions';
 import { listUnreadEntries } from '../../utils/unreadEntries';
 import { TextButton } from '../TextButton';
 
@@ -29,11 +30,6 @@ export function ResultWarnings({ analysis, hasRefetchFailed, onCorrectEntries, o
   const uncheckedNote = unrecognizedEntries.length > 0 && !analysis.partlyRead && (
     <UncheckedNote count={unrecognizedEntries.length} disabled={isOffline} onFix={fixEntries} />
   );
-  const unreadNote = unreadCount > 0 && !analysis.partlyRead && (
-    <StatusNote
-      message={`${t('result.unread.title')}. ${t('result.unread.count', { count: unreadCount })}`}
-    />
-  );
 
   return (
     <>
@@ -46,7 +42,6 @@ export function ResultWarnings({ analysis, hasRefetchFailed, onCorrectEntries, o
           onCorrectEntries={onCorrectEntries}
         >
           {uncheckedNote}
-          {unreadNote}
         </AlertsBanner>
       )}
       {analysis.partlyRead && (
@@ -58,10 +53,10 @@ export function ResultWarnings({ analysis, hasRefetchFailed, onCorrectEntries, o
           onAddIngredient={onAddIngredient}
         />
       )}
+      {unreadCount > 0 && !analysis.partlyRead && <UnreadNamesCard count={unreadCount} />}
       {!hasAlerts && !isAwaitingAlerts && !analysis.partlyRead && (
         <NoAlertsCard hasProhibitedNotice={prohibitedEntries.length > 0}>
           {uncheckedNote}
-          {unreadNote}
         </NoAlertsCard>
       )}
     </>
@@ -81,6 +76,14 @@ function UncheckedNote({ count, disabled, onFix }) {
         />
       }
     />
+  );
+}
+
+function UnreadNamesCard({ count }) {
+  return (
+    <StatusCard tone="warning" icon="eye-off-outline" title={t('result.unread.warning')}>
+      <StatusNote message={describeUnreadNames(count)} />
+    </StatusCard>
   );
 }
 

@@ -203,6 +203,12 @@ test('shows unread entries as one row, and offers to fix only the text that was 
   expect(screen.getByRole('button', { name: 'Fix 1 entry' })).toBeVisible();
 });
 
+test('warns of an incomplete list that is not partly read', async () => {
+  await renderApp(createOptions(UNREAD_ENTRY));
+
+  expect(screen.getByRole('heading', { name: 'This list looks incomplete' })).toBeVisible();
+});
+
 test('replaces an unread entry with an added ingredient', async () => {
   const { server } = await renderApp(createOptions(UNREAD_ENTRY));
   await pressControl('Add a missing ingredient');
