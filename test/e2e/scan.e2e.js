@@ -68,14 +68,15 @@ test('acceptance 9: the photo table holds no row for a finished analysis', async
   expect(photoCount).toBe(0);
 });
 
-test('reads only the ingredients inside a dragged crop', async ({ page }) => {
+test('a crop dragged through the list gives an incomplete result', async ({ page }) => {
   await page.goto('/');
   await importSampleLabel(page, 'night-cream.jpg');
 
   await dragOverPhoto(page, [0.5, 1], [0.5, CROP_BOTTOM]);
   await getButton(page, 'Analyze').click();
 
-  await expect(page.getByText('ingredients recognized')).toContainText('· 9 of 9');
+  await expect(page.getByText('ingredients recognized')).toContainText('· 9 of 10');
+  await expect(page.getByText('This list looks incomplete')).toBeVisible();
 });
 
 test('joins photos of two sides of a bottle into one list', async ({ page }) => {
