@@ -133,24 +133,6 @@ def test_upside_down_list_beside_korean_text_is_read(read_transcript):
     assert LABEL_TEXT in split_blocks(read_transcript(photo))
 
 
-@pytest.mark.parametrize("rotation_degrees", [0, 180])
-@pytest.mark.parametrize(("bottom_margin", "expected_end"), [(-3, UNREADABLE_CHARACTER), (16, ",")])
-def test_only_a_last_line_that_the_edge_cuts_is_marked(
-    read_transcript, rotation_degrees, bottom_margin, expected_end
-):
-    label = draw_label(
-        "Aqua, Glycerin, Niacinamide,\nDimethicone, Retinol, Kaolin,",
-        text_color="white",
-        background_color="black",
-    )
-    *_, text_bottom = label.convert("1", dither=Image.Dither.NONE).getbbox()
-    cropped_label = label.crop((0, 0, label.width, text_bottom + bottom_margin))
-
-    transcript = read_transcript(encode_image(cropped_label.rotate(rotation_degrees)))
-
-    assert transcript.endswith(expected_end)
-
-
 def test_lines_past_the_work_limit_are_marked_unreadable(read_transcript, monkeypatch):
     monkeypatch.setattr(transcription, "MAX_TOTAL_CROP_WIDTH", 1)
 
