@@ -44,10 +44,8 @@ def lacks_list_start(segments: list[Segment], list_segments: list[Segment]) -> b
     matches = [segment for segment in list_segments if segment.ingredient_id]
     if not matches or any(segment.role is Role.HEADING for segment in segments):
         return False
-    preceding_segments = segments[: segments.index(matches[0])]
-    return matches[0].ingredient_id != USUAL_FIRST_INGREDIENT_ID and _are_all_entries(
-        preceding_segments
-    )
+    is_at_text_start = _are_all_entries(segments[: segments.index(matches[0])])
+    return is_at_text_start and matches[0].ingredient_id != USUAL_FIRST_INGREDIENT_ID
 
 
 def lacks_list_end(label: LabelText, segments: list[Segment], list_segments: list[Segment]) -> bool:

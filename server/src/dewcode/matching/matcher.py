@@ -40,8 +40,8 @@ class IngredientMatcher:
             for label, reading in zip(labels, readings, strict=True)
         ]
         reading = merge_readings(readings)
-        hidden_entries = [LabelEntry(UNREAD_TEXT, None)] * reading.hidden_entry_count
-        return self._finish_entries(reading.entries) + hidden_entries
+        unread_entries = [LabelEntry(UNREAD_TEXT, None)] * reading.unread_entry_count
+        return self._finish_entries(reading.entries) + unread_entries
 
     def match_typed_text(self, text: str) -> list[LabelEntry]:
         """Match a typed or pasted list, which needs no heading however short it is."""

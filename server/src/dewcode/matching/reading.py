@@ -54,7 +54,7 @@ class Reading:
         return {entry.ingredient_id for entry in self.entries if entry.ingredient_id}
 
     @property
-    def hidden_entry_count(self) -> int:
+    def unread_entry_count(self) -> int:
         """Each cut line, and each missing part, hides at least one entry outside the photo."""
         missing_parts = (self.lacks_list_start, self.lacks_list_end, self.lacks_active_ingredients)
         return self.cut_line_count + sum(missing_parts)
