@@ -1,6 +1,7 @@
 import pytest
 
 UNREAD_ENTRY = "?…"
+UNREADABLE_LINE = "\ufffd" * 6
 UPPER_PART = "Ingredients: Aqua, Glycerin, Urea,\nTalc, Mica, Panthenol,"
 LOWER_PART = "Talc, Mica, Panthenol,\nKaolin, Limonene, Parfum."
 
@@ -11,6 +12,9 @@ LOWER_PART = "Talc, Mica, Panthenol,\nKaolin, Limonene, Parfum."
         pytest.param(UPPER_PART, id="ends after a separator"),
         pytest.param(f"{UPPER_PART} Methyliso-", id="ends within a name"),
         pytest.param(f"{UPPER_PART}\n\nVAOLINI LIMONIFNIF DADEUM", id="ends in a half-cut line"),
+        pytest.param(
+            f"{UPPER_PART} Kaolin. Xqzwv\n{UNREADABLE_LINE}", id="comma cut to a full stop"
+        ),
         pytest.param(LOWER_PART, id="begins with neither a heading nor water"),
     ],
 )

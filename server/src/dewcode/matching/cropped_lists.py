@@ -4,6 +4,7 @@ from itertools import pairwise
 
 from dewcode.matching.keywords import SECOND_SECTION_HEADINGS, Role
 from dewcode.matching.label_text import LabelText
+from dewcode.matching.normalization import UNREADABLE_CHARACTER, build_key
 from dewcode.matching.runs import ENTRY_ROLES
 from dewcode.matching.segments import Segment
 
@@ -49,7 +50,7 @@ def lacks_list_start(segments: list[Segment], list_segments: list[Segment]) -> b
 
 
 def lacks_list_end(label: LabelText, segments: list[Segment], list_segments: list[Segment]) -> bool:
-    """Return whether the text ends inside the list, after a separator or within a name."""
+    """Return whether the text ends inside the list."""
     matches = [segment for segment in list_segments if segment.ingredient_id]
     if not matches or len(label.key) - matches[-1].end > MAX_CUT_LINE_LENGTH:
         return False
@@ -57,7 +58,11 @@ def lacks_list_end(label: LabelText, segments: list[Segment], list_segments: lis
     ends_in_fragment = not last_segment.ingredient_id and FULL_STOPS.isdisjoint(
         label.get_punctuation(last_segment.end)
     )
-    is_open = ends_in_fragment or label.has_separator(last_segment.end)
+    is_open = (
+        ends_in_fragment
+        or label.has_separator(last_segment.end)
+        or _ends_inside_cut_line(label, last_segment.end)
+    )
     return is_open and _are_all_entries(segments[segments.index(last_segment) :])
 
 
@@ -70,6 +75,13 @@ def lacks_active_ingredients(
         for segment in segments
         if segment.name and list_segments and segment.end <= list_segments[0].start
     )
+
+
+def _ends_inside_cut_line(label: LabelText, list_end: int) -> bool:
+    """Return whether more text and an unreadable line follow: a cut comma reads as a full stop."""
+    following_text = label.printed_text[label.offsets[list_end - 1] + 1 :]
+    line_remainder, _, next_lines = following_text.partition("\n")
+    return bool(build_key(line_remainder)) and next_lines.startswith(UNREADABLE_CHARACTER)
 
 
 def _are_all_entries(segments: list[Segment]) -> bool:
